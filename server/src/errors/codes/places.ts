@@ -1,0 +1,1 @@
+export const PLACE_ERROR_CODES = ['outside_coverage', 'no_route', 'road_data_missing'] as const;

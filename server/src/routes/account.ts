@@ -1,0 +1,74 @@
+import { createRoute } from '@hono/zod-openapi';
+import { ANY_ROLE, requireRoles } from '../middleware/authentication.js';
+import { AccountSchema, ProfileSetupSchema } from '../schemas/account.js';
+import { IdParamsSchema } from '../schemas/common.js';
+import { getAccount, setUpProfile } from '../services/accounts/account.js';
+import { getImageContent } from '../services/accounts/images.js';
+import { setProfilePhoto } from '../services/accounts/profile.js';
+import {
+  ERROR_RESPONSE,
+  IMAGE_UPLOAD_BODY,
+  createRouter,
+  defineJsonBody,
+  defineJsonResponses,
+} from './definitions.js';
+
+export const accountRoutes = createRouter();
+
+accountRoutes.openapi(
+  createRoute({
+    operationId: 'getAccount',
+    method: 'get',
+    path: '/me',
+    summary: 'Get the signed-in account',
+    ...requireRoles(ANY_ROLE, { allowSuspended: true }),
+    responses: defineJsonResponses(AccountSchema),
+  }),
+  async (c) => c.json(await getAccount(c.var.context, c.var.user.id), 200),
+);
+
+accountRoutes.openapi(
+  createRoute({
+    operationId: 'setUpProfile',
+    method: 'post',
+    path: '/me/profile',
+    summary: 'Choose the role, name and gender of a new account',
+    ...requireRoles(ANY_ROLE),
+    request: { body: defineJsonBody(ProfileSetupSchema) },
+    responses: defineJsonResponses(AccountSchema),
+  }),
+  async (c) => c.json(await setUpProfile(c.var.context, c.var.user.id, c.req.valid('json')), 200),
+);
+
+accountRoutes.openapi(
+  createRoute({
+    operationId: 'setProfilePhoto',
+    method: 'put',
+    path: '/me/photo',
+    summary: 'Replace the profile photo',
+    ...requireRoles(ANY_ROLE),
+    request: { body: IMAGE_UPLOAD_BODY },
+    responses: defineJsonResponses(AccountSchema),
+  }),
+  async (c) =>
+    c.json(await setProfilePhoto(c.var.context, c.var.user.id, c.req.valid('form').file), 200),
+);
+
+accountRoutes.openapi(
+  createRoute({
+    operationId: 'getImage',
+    method: 'get',
+    path: '/images/{id}',
+    summary: 'Download a photo or document',
+    ...requireRoles(ANY_ROLE, { allowSuspended: true }),
+    request: { params: IdParamsSchema },
+    responses: { 200: { description: 'JPEG image' }, default: ERROR_RESPONSE },
+  }),
+  async (c) => {
+    const content = await getImageContent(c.var.context, c.var.user, c.req.valid('param').id);
+    return c.body(new Uint8Array(content), 200, {
+      'Content-Type': 'image/jpeg',
+      'Cache-Control': 'private, no-store',
+    });
+  },
+);

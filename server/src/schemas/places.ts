@@ -1,0 +1,44 @@
+import { z } from '@hono/zod-openapi';
+import { RULES } from '../config/rules.js';
+import { PLACE_KINDS } from '../geo/geocoder.js';
+import { CoordinatesSchema, createTextSchema, TimestampSchema } from './common.js';
+
+export const PlaceSchema = z
+  .object({
+    kind: z.enum(PLACE_KINDS),
+    name: z.string(),
+    area: z.string().nullable(),
+    location: CoordinatesSchema,
+    distanceMeters: z.int().nullable(),
+    needsConfirmation: z.boolean().describe('The location is approximate; confirm the pin.'),
+  })
+  .openapi('Place');
+
+export const PlaceSearchQuerySchema = z.object({
+  query: createTextSchema(RULES.maxAddressLength),
+  lat: z.coerce.number().min(-90).max(90).optional().openapi({ type: 'number' }),
+  lng: z.coerce.number().min(-180).max(180).optional().openapi({ type: 'number' }),
+});
+
+export const StopSchema = z
+  .object({ address: createTextSchema(RULES.maxAddressLength), location: CoordinatesSchema })
+  .openapi('Stop');
+
+export const EstimateRequestSchema = z.object({ pickup: StopSchema, dropoff: StopSchema });
+
+export const EstimateSchema = z
+  .object({
+    id: z.uuid(),
+    pickup: StopSchema,
+    dropoff: StopSchema,
+    distanceMeters: z.int(),
+    durationSeconds: z.int(),
+    fareMxn: z.int(),
+    routePolyline: z.string(),
+    expiresAt: TimestampSchema,
+  })
+  .openapi('Estimate');
+
+export type Stop = z.infer<typeof StopSchema>;
+export type EstimateRequest = z.infer<typeof EstimateRequestSchema>;
+export type EstimateView = z.infer<typeof EstimateSchema>;

@@ -1,0 +1,50 @@
+import { createHash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
+import { defineInstanceState, type Context } from '../../context.js';
+import type { Role, UserStatus } from '../../database/models/User.js';
+
+export interface SessionUser {
+  id: string;
+  role: Role | null;
+  status: UserStatus;
+  /** The hash of the bearer token. */
+  sessionId: string;
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+/** Batches concurrent lookups without caching, so that sign-out and suspension act at once. */
+const getSessionLoader = defineInstanceState(
+  ({ database }) =>
+    new DataLoader<string, SessionUser | null>(
+      async (tokenHashes) => {
+        const users = await database.query<SessionUser>(
+          `SELECT users.id, role, status, token_hash AS "sessionId"
+           FROM sessions JOIN users ON users.id = user_id
+           WHERE token_hash = ANY($tokenHashes) AND status <> 'deleted'`,
+          { tokenHashes },
+        );
+        const usersByTokenHash = new Map(users.map((user) => [user.sessionId, user]));
+        return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
+      },
+      { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+    ),
+);
+
+export function findSessionUser(context: Context, token: string): Promise<SessionUser | null> {
+  return getSessionLoader(context).load(hashToken(token));
+}
+
+/** Returns the new session's bearer token. Only its hash is stored. */
+export async function createSession({ database, clock }: Context, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database.Session.create({ tokenHash: hashToken(token), userId, createdAt: clock.now() });
+  return token;
+}
+
+export async function endSession({ database, events }: Context, user: SessionUser): Promise<void> {
+  await database.Session.destroy({ where: { tokenHash: user.sessionId } });
+  events.publish(user.id, { type: 'session.ended', sessionId: user.sessionId });
+}

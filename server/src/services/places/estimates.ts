@@ -1,0 +1,61 @@
+import { addSeconds } from '../../config/clock.js';
+import type { Context } from '../../context.js';
+import type { Estimate } from '../../database/models/Estimate.js';
+import { GoneError } from '../../errors/AppError.js';
+import { encodePolyline } from '../../geo/coordinates.js';
+import type { EstimateRequest, EstimateView } from '../../schemas/places.js';
+import { getOperatorSettings } from '../operatorSettings.js';
+import { calculateFare } from '../trips/fare.js';
+
+const ESTIMATE_LIFETIME_SECONDS = 600;
+
+/** Routes and prices a trip, and stores the result so that a request can only refer to it by id. */
+export async function createEstimate(
+  context: Context,
+  passengerId: string,
+  { pickup, dropoff }: EstimateRequest,
+): Promise<Estimate> {
+  const [route, { tariff }] = await Promise.all([
+    context.router.findRoute(pickup.location, dropoff.location),
+    getOperatorSettings(context),
+  ]);
+  return context.database.Estimate.create({
+    passengerId,
+    pickup: route.origin,
+    pickupAddress: pickup.address,
+    dropoff: route.destination,
+    dropoffAddress: dropoff.address,
+    distanceMeters: route.distanceMeters,
+    durationSeconds: route.durationSeconds,
+    freeFlowSeconds: route.freeFlowSeconds,
+    routePolyline: encodePolyline(route.path),
+    tariff,
+    fareMxn: calculateFare(tariff, route.distanceMeters, route.durationSeconds).totalMxn,
+    expiresAt: addSeconds(context.clock.now(), ESTIMATE_LIFETIME_SECONDS),
+  });
+}
+
+export async function getValidEstimate(
+  { database, clock }: Context,
+  passengerId: string,
+  estimateId: string,
+): Promise<Estimate> {
+  const estimate = await database.Estimate.findOne({ where: { id: estimateId, passengerId } });
+  if (!estimate || estimate.expiresAt <= clock.now()) {
+    throw new GoneError('estimate_expired', `Estimate ${estimateId} is expired or unknown`);
+  }
+  return estimate;
+}
+
+export function serializeEstimate(estimate: Estimate): EstimateView {
+  return {
+    id: estimate.id,
+    pickup: { address: estimate.pickupAddress, location: estimate.pickup },
+    dropoff: { address: estimate.dropoffAddress, location: estimate.dropoff },
+    distanceMeters: estimate.distanceMeters,
+    durationSeconds: estimate.durationSeconds,
+    fareMxn: estimate.fareMxn,
+    routePolyline: estimate.routePolyline,
+    expiresAt: estimate.expiresAt.toISOString(),
+  };
+}
