@@ -1,0 +1,34 @@
+import { registerRootComponent } from 'expo';
+import { apiClient } from '../../src/api/client';
+import { App } from '../../src/App';
+import type { AppServices } from '../../src/services/AppServices';
+import { FakeLocationService, useFakeLocationStore } from '../FakeLocationService';
+import { downloadFileSharingService } from './downloadFileSharingService';
+import { streetMap } from './streetMap';
+
+const DEV_SERVER_PORT = 4000;
+
+// End-to-end tests define `window.previewOptions` before the page loads.
+declare global {
+  interface Window {
+    previewOptions?: {
+      apiUrl: string;
+      location?: Partial<ReturnType<typeof useFakeLocationStore.getState>>;
+    };
+    fakeLocationStore: typeof useFakeLocationStore;
+  }
+}
+
+const options = window.previewOptions;
+apiClient.defaults.baseURL =
+  options?.apiUrl ?? `http://${window.location.hostname}:${DEV_SERVER_PORT}`;
+useFakeLocationStore.setState(options?.location ?? {});
+window.fakeLocationStore = useFakeLocationStore;
+
+const services: AppServices = {
+  location: FakeLocationService,
+  map: streetMap,
+  fileSharing: downloadFileSharingService,
+};
+
+registerRootComponent(() => <App services={services} />);

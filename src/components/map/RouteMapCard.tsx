@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Trip } from '../../api/types';
+import { useServices } from '../../services/AppServices';
+import { RouteLine, usePath } from './RouteLine';
+import { StopMarker } from './StopMarker';
+
+/** A still map of a trip's route, for scrolling screens. `children` are extra markers. */
+export function RouteMapCard({
+  trip,
+  children,
+}: PropsWithChildren<{ trip: Pick<Trip, 'pickup' | 'dropoff' | 'routePolyline'> }>): ReactElement {
+  const { map } = useServices();
+  const path = usePath(trip.routePolyline);
+  return (
+    <View className="h-56 overflow-hidden rounded-card border border-border">
+      <map.View
+        focusPoints={[trip.pickup.location, trip.dropoff.location, ...path]}
+        padding={{ top: 0, bottom: 0 }}
+        isInteractive={false}
+      >
+        <RouteLine path={path} />
+        <StopMarker kind="pickup" location={trip.pickup.location} />
+        <StopMarker kind="dropoff" location={trip.dropoff.location} />
+        {children}
+      </map.View>
+    </View>
+  );
+}

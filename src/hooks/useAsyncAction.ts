@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from '../utils/errorMessage';
+
+export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 3000 });
+}
+
+interface AsyncAction<Arguments extends unknown[]> {
+  run(...actionArguments: Arguments): Promise<void>;
+  isRunning: boolean;
+}
+
+/** Runs `action` once at a time, and shows its failure as a toast. */
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => unknown,
+): AsyncAction<Arguments> {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(...actionArguments: Arguments): Promise<void> {
+    if (isRunningRef.current) return;
+    try {
+      const result = action(...actionArguments);
+      if (!(result instanceof Promise)) return;
+      isRunningRef.current = true;
+      setIsRunning(true);
+      await result;
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CircleUserRound, History, MapPin } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { EstimateScreen } from '../screens/passenger/EstimateScreen';
+import { SearchScreen } from '../screens/passenger/SearchScreen';
+import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
+import { PassengerTripScreen } from '../screens/passenger/PassengerTripScreen';
+import { HistoryScreen } from '../screens/trips/HistoryScreen';
+import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
+import { useTripStore } from '../store/trip';
+import { accountScreens } from './accountScreens';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { createTabOptions, useTabBarOptions } from './tabOptions';
+import type { TabParams } from './types';
+
+export type PassengerParams = {
+  Search: undefined;
+  Estimate: undefined;
+};
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function PassengerTabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={useTabBarOptions()}>
+      <Tab.Screen
+        name="Home"
+        component={PassengerHomeScreen}
+        options={createTabOptions(t('common.tabs.ride'), MapPin)}
+      />
+      <Tab.Screen
+        name="History"
+        component={HistoryScreen}
+        options={createTabOptions(t('common.tabs.history'), History)}
+      />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={createTabOptions(t('common.tabs.account'), CircleUserRound)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+export function PassengerNavigator(): ReactElement {
+  const hasTrip = useTripStore((state) => state.trip !== null);
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {hasTrip ? (
+        <Stack.Screen name="Trip" component={PassengerTripScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={PassengerTabs} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Estimate" component={EstimateScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          {accountScreens}
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { RootParams } from './types';
+
+export const Stack = createNativeStackNavigator<RootParams>();
+
+export const STACK_OPTIONS = { headerShown: false };

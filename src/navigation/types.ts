@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountParams } from './accountScreens';
+import type { AuthParams } from './AuthNavigator';
+import type { DriverParams } from './DriverNavigator';
+import type { PassengerParams } from './PassengerNavigator';
+
+/** The tabs of passengers and drivers. Only drivers have `Earnings`. */
+export type TabParams = {
+  Home: undefined;
+  Earnings: undefined;
+  History: undefined;
+  Account: undefined;
+};
+
+export type RootParams = AuthParams &
+  AccountParams &
+  PassengerParams &
+  DriverParams & {
+    Tabs: NavigatorScreenParams<TabParams> | undefined;
+    /** The only root screen while a trip is on, so that going back never leaves it. */
+    Trip: undefined;
+    TripDetail: { tripId: string };
+  };
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's documented way to type `useNavigation`.
+    interface RootParamList extends RootParams {}
+  }
+}

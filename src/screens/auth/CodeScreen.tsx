@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestCode, verifyCode } from '../../api/auth';
+import { RULES } from '../../api/generated/rules';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { showToast } from '../../hooks/useAsyncAction';
+import { useServerNow } from '../../hooks/useServerNow';
+import type { ScreenProps } from '../../navigation/types';
+import { getServerNow } from '../../store/connection';
+import { startSession } from '../../store/session';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatPhone, formatTimer } from '../../utils/format';
+
+export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactElement {
+  const { t } = useTranslation();
+  const { phone } = params;
+  const [code, setCode] = useState('');
+  const [resendAt, setResendAt] = useState(() => getServerNow() + params.resendAfterSeconds * 1000);
+  const resendSeconds = Math.ceil((resendAt - useServerNow()) / 1000);
+  const verification = useMutation({
+    mutationFn: verifyCode,
+    onSuccess: startSession,
+    networkMode: 'always',
+  });
+
+  function changeCode(text: string): void {
+    const digits = text.replace(/\D/g, '').slice(0, RULES.signInCodeLength);
+    setCode(digits);
+    if (digits.length === RULES.signInCodeLength && digits !== code)
+      verification.mutate({ phone, code: digits });
+  }
+
+  async function resendCode(): Promise<void> {
+    const { resendAfterSeconds } = await requestCode({ phone });
+    setResendAt(getServerNow() + resendAfterSeconds * 1000);
+    setCode('');
+    verification.reset();
+    showToast(t('auth.resent'));
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('auth.verify')}
+            requiresConnection
+            disabled={code.length < RULES.signInCodeLength || verification.isPending}
+            onPress={() => verification.mutate({ phone, code })}
+          />
+          <Button
+            label={
+              resendSeconds > 0
+                ? t('auth.resendIn', { time: formatTimer(resendSeconds) })
+                : t('auth.resend')
+            }
+            variant="link"
+            requiresConnection
+            disabled={resendSeconds > 0}
+            onPress={resendCode}
+          />
+        </>
+      }
+    >
+      <Text variant="title">{t('auth.codeTitle')}</Text>
+      <Text color="foregroundMuted">{t('auth.codeSent', { phone: formatPhone(phone) })}</Text>
+      <TextField
+        label={t('auth.code')}
+        isMonospaced
+        autoFocus
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        value={code}
+        onChangeText={changeCode}
+        error={verification.error && getErrorMessage(verification.error)}
+      />
+    </Screen>
+  );
+}

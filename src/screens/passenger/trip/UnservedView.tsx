@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rebookTrip } from '../../../api/trips';
+import type { Trip } from '../../../api/types';
+import { MapScreen } from '../../../components/map/MapScreen';
+import { StopMarker } from '../../../components/map/StopMarker';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { applyTrip, dismissTrip } from '../../../store/trip';
+import { RequestCard } from './RequestCard';
+
+function getMessageKey({ status }: Trip): 'noDriver' | 'driverCancelled' | 'cancelled' {
+  if (status === 'no_driver') return 'noDriver';
+  return status === 'cancelled_driver' ? 'driverCancelled' : 'cancelled';
+}
+
+/** A trip that ended without a ride. One tap requests it again with the same options. */
+export function UnservedView({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const [requestKey] = useState(randomUUID);
+  const messageKey = getMessageKey(trip);
+  const title = t(`passenger.${messageKey}`, { name: trip.counterpart?.firstName });
+  useAnnouncement(title);
+  return (
+    <MapScreen
+      focusPoints={[trip.pickup.location]}
+      mapContent={<StopMarker kind="pickup" location={trip.pickup.location} />}
+      footer={
+        <>
+          <Button
+            label={t('common.retry')}
+            requiresConnection
+            onPress={async () => applyTrip(await rebookTrip(trip.id, { requestKey }))}
+          />
+          <Button label={t('passenger.notNow')} variant="mutedLink" onPress={dismissTrip} />
+        </>
+      }
+    >
+      <Text variant="heading">{title}</Text>
+      <Text color="foregroundMuted">{t(`passenger.${messageKey}Hint`)}</Text>
+      <RequestCard trip={trip} />
+    </MapScreen>
+  );
+}

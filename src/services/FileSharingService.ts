@@ -1,0 +1,11 @@
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  /** Written as UTF-8, unchanged. */
+  text: string;
+}
+
+export interface FileSharingService {
+  /** Opens the system share sheet with `file`. */
+  shareFile(file: TextFile): Promise<void>;
+}

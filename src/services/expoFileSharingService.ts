@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileSharingService } from './FileSharingService';
+
+export const expoFileSharingService: FileSharingService = {
+  async shareFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,10 @@
+import { defineTranslations } from './defineTranslations';
+
+export const contact = defineTranslations({
+  es: {
+    errors: {},
+  },
+  en: {
+    errors: {},
+  },
+});

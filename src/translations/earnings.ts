@@ -1,0 +1,6 @@
+import { defineTranslations } from './defineTranslations';
+
+export const earnings = defineTranslations({
+  es: {},
+  en: {},
+});

@@ -1,0 +1,6 @@
+import { defineTranslations } from './defineTranslations';
+
+export const sharing = defineTranslations({
+  es: {},
+  en: {},
+});
