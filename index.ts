@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import './src/backgroundTasks';
 import { API_URL } from './src/config/environment';
 import { productionServices } from './src/productionServices';
 

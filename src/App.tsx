@@ -6,6 +6,7 @@ import { AppProviders } from './AppProviders';
 import { useConnectivity } from './hooks/useConnectivity';
 import { useLiveUpdates } from './hooks/useLiveUpdates';
 import { AccountNavigator } from './navigation/AccountNavigator';
+import { CallOverlay } from './screens/contact/CallOverlay';
 import type { AppServices } from './services/AppServices';
 import { waitUntilHydrated } from './store/persistence';
 import { useSessionStore } from './store/session';
@@ -20,7 +21,12 @@ function AppContent(): ReactElement {
   useConnectivity();
   useLiveUpdates();
   useEffect(() => SplashScreen.hide(), []);
-  return <AccountNavigator />;
+  return (
+    <>
+      <AccountNavigator />
+      <CallOverlay />
+    </>
+  );
 }
 
 /** `children` render above the screens, inside the providers. */

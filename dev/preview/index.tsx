@@ -3,6 +3,10 @@ import { apiClient } from '../../src/api/client';
 import { App } from '../../src/App';
 import type { AppServices } from '../../src/services/AppServices';
 import { FakeLocationService, useFakeLocationStore } from '../FakeLocationService';
+import { FakeNotificationService } from '../FakeNotificationService';
+import { FakePushService } from '../FakePushService';
+import { FakeSubscriptionService } from '../FakeSubscriptionService';
+import { browserVoiceService } from './browserVoiceService';
 import { downloadFileSharingService } from './downloadFileSharingService';
 import { streetMap } from './streetMap';
 
@@ -28,6 +32,10 @@ window.fakeLocationStore = useFakeLocationStore;
 const services: AppServices = {
   location: FakeLocationService,
   map: streetMap,
+  voice: browserVoiceService,
+  notifications: FakeNotificationService,
+  push: FakePushService,
+  subscription: FakeSubscriptionService,
   fileSharing: downloadFileSharingService,
 };
 

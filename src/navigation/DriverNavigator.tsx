@@ -1,16 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { CircleUserRound, History, CarFront } from 'lucide-react-native';
+import { CircleUserRound, History, CarFront, Wallet } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountScreen } from '../screens/account/AccountScreen';
 import { useDriverTracking } from '../hooks/useDriverTracking';
-import { OfferOverlay } from '../screens/driver/OfferOverlay';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
 import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
+import { EarningsScreen } from '../screens/driver/earnings/EarningsScreen';
+import { OfferOverlay } from '../screens/driver/OfferOverlay';
 import { HistoryScreen } from '../screens/trips/HistoryScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { useTripStore } from '../store/trip';
 import { accountScreens } from './accountScreens';
+import { contactScreens } from './contactScreens';
+import { membershipScreens } from './membershipScreens';
+import { safetyScreens } from './safetyScreens';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import type { TabParams } from './types';
@@ -27,6 +31,11 @@ function DriverTabs(): ReactElement {
         name="Home"
         component={DriverHomeScreen}
         options={createTabOptions(t('common.tabs.drive'), CarFront)}
+      />
+      <Tab.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={createTabOptions(t('common.tabs.earnings'), Wallet)}
       />
       <Tab.Screen
         name="History"
@@ -56,8 +65,13 @@ export function DriverNavigator(): ReactElement {
 
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             {accountScreens}
+            {membershipScreens}
           </>
         )}
+        <Stack.Group navigationKey={hasTrip ? 'trip' : 'idle'}>
+          {contactScreens}
+          {safetyScreens}
+        </Stack.Group>
       </Stack.Navigator>
       {!hasTrip && <OfferOverlay />}
     </>

@@ -1,16 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CircleUserRound, History, MapPin } from 'lucide-react-native';
+import { Search } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { EstimateScreen } from '../screens/passenger/EstimateScreen';
-import { SearchScreen } from '../screens/passenger/SearchScreen';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { PassengerTripScreen } from '../screens/passenger/PassengerTripScreen';
+import { SearchScreen } from '../screens/passenger/SearchScreen';
 import { HistoryScreen } from '../screens/trips/HistoryScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { useTripStore } from '../store/trip';
 import { accountScreens } from './accountScreens';
+import { contactScreens } from './contactScreens';
+import { safetyScreens } from './safetyScreens';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import type { TabParams } from './types';
@@ -61,6 +64,10 @@ export function PassengerNavigator(): ReactElement {
           {accountScreens}
         </>
       )}
+      <Stack.Group navigationKey={hasTrip ? 'trip' : 'idle'}>
+        {contactScreens}
+        {safetyScreens}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

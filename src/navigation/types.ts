@@ -1,9 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Account, Trip } from '../api/types';
 import type { AccountParams } from './accountScreens';
 import type { AuthParams } from './AuthNavigator';
+import type { ContactParams } from './contactScreens';
 import type { DriverParams } from './DriverNavigator';
+import type { MembershipParams } from './membershipScreens';
 import type { PassengerParams } from './PassengerNavigator';
+import type { SafetyParams } from './safetyScreens';
+import type { SupportParams } from './SupportNavigator';
 
 /** The tabs of passengers and drivers. Only drivers have `Earnings`. */
 export type TabParams = {
@@ -15,6 +20,10 @@ export type TabParams = {
 
 export type RootParams = AuthParams &
   AccountParams &
+  SupportParams &
+  ContactParams &
+  SafetyParams &
+  MembershipParams &
   PassengerParams &
   DriverParams & {
     Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -1,5 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { FakeLocationService, useFakeLocationStore } from '../../dev/FakeLocationService';
+import { FakeNotificationService } from '../../dev/FakeNotificationService';
+import { FakePushService } from '../../dev/FakePushService';
+import { FakeSubscriptionService } from '../../dev/FakeSubscriptionService';
+import { FakeVoiceService } from '../../dev/FakeVoiceService';
 import type { Account, Trip } from '../api/types';
 import { AppProviders } from '../AppProviders';
 import { plainMap } from '../components/map/PlainMap';
@@ -28,6 +32,10 @@ export async function renderWithProviders(
       services={{
         location: FakeLocationService,
         map: plainMap,
+        voice: FakeVoiceService,
+        notifications: FakeNotificationService,
+        push: FakePushService,
+        subscription: FakeSubscriptionService,
         fileSharing: { shareFile: jest.fn() },
         ...services,
       }}

@@ -1,3 +1,12 @@
+import { supportRoutes } from './support/index.js';
+import { callRoutes } from './calls.js';
+import { chatRoutes } from './chat.js';
+import { sharingRoutes } from './sharing.js';
+import { reportRoutes } from './reports.js';
+import { ratingRoutes } from './ratings.js';
+import { earningsRoutes } from './earnings.js';
+import { subscriptionRoutes } from './subscriptions.js';
+import { applicationRoutes } from './applications.js';
 import { ClientMessageSchema, ServerEventSchema } from '../schemas/events.js';
 import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
@@ -18,6 +27,15 @@ for (const routes of [
   tripRoutes,
   drivingRoutes,
   pingRoutes,
+  applicationRoutes,
+  subscriptionRoutes,
+  earningsRoutes,
+  ratingRoutes,
+  reportRoutes,
+  sharingRoutes,
+  chatRoutes,
+  callRoutes,
+  supportRoutes,
 ]) {
   apiRoutes.route('/', routes);
 }

@@ -6,7 +6,7 @@ import { FareBreakdown } from '../../components/trip/FareBreakdown';
 import { FareHeadline } from '../../components/trip/FareHeadline';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
-import { applyTrip, dismissTrip } from '../../store/trip';
+import { applyTrip } from '../../store/trip';
 
 export function CollectView({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,6 @@ export function CollectView({ trip }: { trip: Trip }): ReactElement {
 
   async function confirmCash(): Promise<void> {
     applyTrip(await recordPayment(trip.id, { status: 'collected', cashCollectedMxn: amountMxn }));
-    dismissTrip();
   }
 
   return (

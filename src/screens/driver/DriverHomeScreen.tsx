@@ -5,6 +5,8 @@ import { setOnline } from '../../api/driving';
 import { CarMarker } from '../../components/map/CarMarker';
 import { MapScreen } from '../../components/map/MapScreen';
 import { PulseMarker } from '../../components/map/PulseMarker';
+import { SubscriptionRow } from '../../components/membership/SubscriptionRow';
+import { TodayEarnings } from '../../components/membership/TodayEarnings';
 import { Banner } from '../../components/ui/Banner';
 import { Switch } from '../../components/ui/Switch';
 import { Text } from '../../components/ui/Text';
@@ -47,6 +49,8 @@ export function DriverHomeScreen(): ReactElement {
       {driver?.offlineReason && (
         <Banner message={t(`driver.offlineReasons.${driver.offlineReason}`)} />
       )}
+      <TodayEarnings />
+      <SubscriptionRow />
     </MapScreen>
   );
 }

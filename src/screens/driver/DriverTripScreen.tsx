@@ -6,6 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import { EmptyState } from '../../components/ui/States';
 import { dismissTrip, useTripStore } from '../../store/trip';
 import { isActiveStatus } from '../../utils/tripStatus';
+import { RatePassengerView } from '../trips/RatePassengerView';
 import { CollectView } from './CollectView';
 import { DrivingView } from './DrivingView';
 
@@ -14,7 +15,12 @@ export function DriverTripScreen(): ReactElement | null {
   const trip = useTripStore((state) => state.trip);
   if (!trip) return null;
   if (isActiveStatus(trip.status)) return <DrivingView trip={trip} />;
-  if (trip.status === 'completed') return <CollectView trip={trip} />;
+  if (trip.status === 'completed')
+    return trip.paymentStatus === 'pending' ? (
+      <CollectView trip={trip} />
+    ) : (
+      <RatePassengerView trip={trip} />
+    );
   const title = t(
     trip.status === 'cancelled_passenger' ? 'driver.passengerCancelled' : 'driver.cancelled',
     { name: trip.counterpart?.firstName },

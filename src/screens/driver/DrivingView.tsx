@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Trip, TripStatus } from '../../api/types';
+import { CallButton } from '../../components/contact/CallButton';
+import { ChatButton } from '../../components/contact/ChatButton';
 import { MapScreen } from '../../components/map/MapScreen';
+import { SafetyButton } from '../../components/safety/SafetyButton';
 import { LiveTripLayers, useLegFocusPoints } from '../../components/trip/LiveTripLayers';
 import { PersonRow } from '../../components/trip/PersonRow';
 import { Button } from '../../components/ui/Button';
@@ -79,7 +82,18 @@ export function DrivingView({ trip }: { trip: Trip }): ReactElement {
       }
     >
       <StepIndicator status={trip.status} />
-      {trip.counterpart && <PersonRow person={trip.counterpart} />}
+      {trip.counterpart && (
+        <PersonRow
+          person={trip.counterpart}
+          trailing={
+            <View className="flex-row gap-2">
+              <CallButton trip={trip} />
+              <ChatButton trip={trip} />
+              <SafetyButton trip={trip} variant="icon" />
+            </View>
+          }
+        />
+      )}
     </MapScreen>
   );
 }

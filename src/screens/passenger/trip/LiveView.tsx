@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RULES } from '../../../api/generated/rules';
 import type { Trip } from '../../../api/types';
+import { CallButton } from '../../../components/contact/CallButton';
+import { ChatButton } from '../../../components/contact/ChatButton';
 import { MapScreen } from '../../../components/map/MapScreen';
+import { ReportButton } from '../../../components/safety/ReportButton';
+import { SafetyButton } from '../../../components/safety/SafetyButton';
+import { StuckTripBanner } from '../../../components/safety/StuckTripBanner';
+import { ShareButton } from '../../../components/sharing/ShareButton';
 import { LiveTripLayers, useLegFocusPoints } from '../../../components/trip/LiveTripLayers';
 import { PersonRow, Plate } from '../../../components/trip/PersonRow';
 import { Banner } from '../../../components/ui/Banner';
@@ -13,6 +19,7 @@ import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { usePassengerPositionFallback } from '../../../hooks/usePassengerPositionFallback';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useIsConnected } from '../../../store/connection';
 import { usePositionStore } from '../../../store/trip';
@@ -74,9 +81,15 @@ export function LiveView({
     in_progress: t('passenger.live.headingTo', { address: getStopLabel(trip.dropoff) }),
   };
   useAnnouncement(title);
+  usePassengerPositionFallback(trip);
   return (
     <MapScreen
       focusPoints={useLegFocusPoints(trip)}
+      header={
+        <View className="self-end">
+          <SafetyButton trip={trip} variant="pill" />
+        </View>
+      }
       mapContent={<LiveTripLayers trip={trip} />}
       footer={
         status !== 'in_progress' && (
@@ -101,6 +114,7 @@ export function LiveView({
         <EtaTile />
       </View>
       <LocationDelayBanner />
+      <StuckTripBanner trip={trip} />
       {trip.counterpart && trip.vehicle && (
         <Card>
           <PersonRow
@@ -110,6 +124,12 @@ export function LiveView({
           />
         </Card>
       )}
+      <View className="flex-row">
+        <CallButton trip={trip} showsLabel />
+        <ChatButton trip={trip} showsLabel />
+        <ShareButton trip={trip} showsLabel />
+        <ReportButton trip={trip} showsLabel />
+      </View>
       {isConfirmingCancel && status === 'arrived' && (
         <ConfirmSheet
           title={t('passenger.live.cancelTitle')}

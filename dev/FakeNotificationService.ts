@@ -1,0 +1,3 @@
+import type { NotificationService } from '../src/services/NotificationService';
+
+export const FakeNotificationService: NotificationService = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '../src/services/PushService';
+
+export const FakePushService: PushService = {};

@@ -1,0 +1,3 @@
+import type { SubscriptionService } from '../src/services/SubscriptionService';
+
+export const FakeSubscriptionService: SubscriptionService = {};

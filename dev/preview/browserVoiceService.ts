@@ -1,0 +1,3 @@
+import type { VoiceService } from '../../src/services/VoiceService';
+
+export const browserVoiceService: VoiceService = {};

@@ -1,0 +1,3 @@
+import type { Job } from './scheduler.js';
+
+export const TRAVEL_TIME_JOBS: Job[] = [];

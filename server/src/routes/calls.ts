@@ -1,0 +1,3 @@
+import { createRouter } from './definitions.js';
+
+export const callRoutes = createRouter();

@@ -1,0 +1,6 @@
+import type { Trip } from '../../api/types';
+import type { ReactElement } from 'react';
+
+export function CallButton(_props: { trip: Trip; showsLabel?: boolean }): ReactElement | null {
+  return null;
+}

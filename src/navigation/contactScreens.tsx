@@ -1,0 +1,5 @@
+import { Stack } from './Stack';
+
+export type ContactParams = { Chat: undefined };
+
+export const contactScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import type { SubscriptionService } from './SubscriptionService';
+
+export const operatorSubscriptionService: SubscriptionService = {};

@@ -1,0 +1,3 @@
+import type { VoiceService } from './VoiceService';
+
+export const webRtcVoiceService: VoiceService = {};
