@@ -7,6 +7,12 @@ export async function setOnline(
   return (await apiClient.put('/driver/online', body)).data;
 }
 
+export async function updateDriverPreferences(
+  body: RequestBody<'updateDriverPreferences'>,
+): Promise<ResponseBody<'updateDriverPreferences'>> {
+  return (await apiClient.patch('/driver/preferences', body)).data;
+}
+
 export async function acceptOffer(offerId: string): Promise<ResponseBody<'acceptOffer'>> {
   return (await apiClient.post(`/offers/${offerId}/accept`)).data;
 }

@@ -22,6 +22,12 @@ export const driver = defineTranslations({
       decline: 'Rechazar',
       secondsLeft: 'Quedan {{seconds}} segundos',
     },
+    navigationApps: { google_maps: 'Google Maps', waze: 'Waze' },
+    preferences: {
+      navigationApp: 'App de navegación',
+      womenPassengersOnly: 'Solo pasajeras',
+      womenPassengersOnlyHint: 'Recibe únicamente viajes de mujeres.',
+    },
     steps: {
       accepted: 'En camino',
       arrived: 'Llegué',
@@ -59,6 +65,12 @@ export const driver = defineTranslations({
       accept: 'Accept',
       decline: 'Decline',
       secondsLeft: '{{seconds}} seconds left',
+    },
+    navigationApps: { google_maps: 'Google Maps', waze: 'Waze' },
+    preferences: {
+      navigationApp: 'Navigation app',
+      womenPassengersOnly: 'Women passengers only',
+      womenPassengersOnlyHint: 'Receive trips from women only.',
     },
     steps: {
       accepted: 'Arriving',

@@ -2,11 +2,16 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { requireRoles } from '../middleware/authentication.js';
 import { AccountSchema } from '../schemas/account.js';
 import { EmptySchema, IdParamsSchema } from '../schemas/common.js';
-import { DriverTransitionSchema, PaymentSchema } from '../schemas/driving.js';
+import {
+  DriverPreferencesSchema,
+  DriverTransitionSchema,
+  PaymentSchema,
+} from '../schemas/driving.js';
 import { TripSchema } from '../schemas/trips.js';
 import { getAccount } from '../services/accounts/account.js';
 import { acceptOffer, declineOffer } from '../services/dispatch/offerResponses.js';
 import { setDriverOffline, setDriverOnline } from '../services/drivers/availability.js';
+import { updateDriverPreferences } from '../services/drivers/preferences.js';
 import { applyDriverTransition } from '../services/trips/driverTransitions.js';
 import { recordPayment } from '../services/trips/payment.js';
 import { loadTripView } from '../services/trips/serializers.js';
@@ -33,6 +38,23 @@ drivingRoutes.openapi(
         setDriverOffline(context, user.id, null, transaction),
       );
     }
+    return c.json(await getAccount(context, user.id), 200);
+  },
+);
+
+drivingRoutes.openapi(
+  createRoute({
+    operationId: 'updateDriverPreferences',
+    method: 'patch',
+    path: '/driver/preferences',
+    summary: 'Choose the navigation app, or women passengers only',
+    ...requireRoles(['driver']),
+    request: { body: defineJsonBody(DriverPreferencesSchema) },
+    responses: defineJsonResponses(AccountSchema),
+  }),
+  async (c) => {
+    const { context, user } = c.var;
+    await updateDriverPreferences(context, user.id, c.req.valid('json'));
     return c.json(await getAccount(context, user.id), 200);
   },
 );

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { RULES } from '../config/rules.js';
 import { DRIVER_CANCEL_REASONS } from '../database/models/Trip.js';
+import { NavigationAppSchema } from './account.js';
 import { allowNull, CoordinatesSchema, TimestampSchema } from './common.js';
 import { OfferSchema } from './trips.js';
 
@@ -81,6 +82,12 @@ export const PaymentSchema = z
   ])
   .openapi('Payment');
 
+export const DriverPreferencesSchema = z.object({
+  navApp: NavigationAppSchema.optional(),
+  womenPassengersOnly: z.boolean().optional().describe('Only a woman driver may set it to true.'),
+});
+
+export type DriverPreferences = z.infer<typeof DriverPreferencesSchema>;
 export type Ping = z.infer<typeof PingSchema>;
 export type IdlePing = z.infer<typeof IdlePingSchema>;
 export type IdlePingResult = z.infer<typeof IdlePingResultSchema>;
