@@ -1,7 +1,7 @@
 import { getPathLengthMeters, type Coordinates } from './coordinates.js';
 import type { Router } from './router.js';
 
-export const DISTANCE_METHODS = ['matched', 'filtered_pings', 'planned_route'] as const;
+export const DISTANCE_METHODS = ['matched', 'routed', 'filtered_pings', 'planned_route'] as const;
 
 export type DistanceMethod = (typeof DISTANCE_METHODS)[number];
 

@@ -1,17 +1,34 @@
 import { join } from 'node:path';
 import { Actor } from '@valhallajs/valhallajs';
-import pLimit from 'p-limit';
 import type { Clock } from '../config/clock.js';
 import type { Database } from '../database/database.js';
-import { UnavailableError, UnprocessableError } from '../errors/AppError.js';
+import { UnprocessableError } from '../errors/AppError.js';
 import { decodePolyline, type Coordinates } from './coordinates.js';
-import type { Router } from './router.js';
+import { createEngineQueue } from './engineQueue.js';
+import { getRoadVersionId } from './roadVersion.js';
+import type { RoutePurpose, Router } from './router.js';
+import { getTravelTimeFactor } from './travelTimeFactors.js';
 import { createValhallaConfig } from './valhalla.js';
 
-/** Valhalla shares libuv's four threads with `fs`, DNS and sharp. */
-const MAX_CONCURRENT_CALLS = 2;
 const SHAPE_PRECISION = 6;
-const NO_NEARBY_ROAD_CODE = 171;
+
+/** Valhalla's codes for no road near a location, and for locations too far apart. */
+const COVERAGE_ERROR_CODES: unknown[] = [171, 154];
+
+const SNAP_OPTIONS: Record<RoutePurpose, object> = {
+  estimate: {
+    search_filter: {
+      max_road_class: 'trunk',
+      exclude_bridge: true,
+      exclude_tunnel: true,
+      exclude_ramp: true,
+      exclude_ferry: true,
+    },
+  },
+  navigation: {},
+  // The nearest road to a fix may be the opposite carriageway, so every road in range is a candidate.
+  metering: { radius: 15, rank_candidates: false },
+};
 
 interface RouteResponse {
   trip: { summary: { length: number; time: number }; legs: [{ shape: string }] };
@@ -21,73 +38,79 @@ interface RouterOptions {
   database: Database;
   clock: Clock;
   roadDataDirectory: string;
+  timeZone?: string;
 }
 
 function toLocation({ lat, lng }: Coordinates): { lat: number; lon: number } {
   return { lat, lon: lng };
 }
 
-function toRoutingError(error: unknown): unknown {
-  if (!(error instanceof Error && 'code' in error)) return error;
-  const code = error.code === NO_NEARBY_ROAD_CODE ? 'outside_coverage' : 'no_route';
-  return new UnprocessableError(code, `Routing failed: ${error.message}`);
+function throwRoutingError(error: unknown): never {
+  if (!(error instanceof Error && 'code' in error)) throw error;
+  const code = COVERAGE_ERROR_CODES.includes(error.code) ? 'outside_coverage' : 'no_route';
+  throw new UnprocessableError(code, `Routing failed: ${error.message}`);
 }
 
-export function createValhallaRouter({ database, roadDataDirectory }: RouterOptions): Router {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_CALLS);
+export function createValhallaRouter({
+  database,
+  clock,
+  roadDataDirectory,
+  timeZone = 'America/Mexico_City',
+}: RouterOptions): Router {
+  const enqueueCall = createEngineQueue();
   let loaded: { versionId: string; actor: Actor } | undefined;
 
-  async function getEngine(): Promise<{ actor: Actor; travelTimeFactor: number }> {
-    const [row] = await database.query<{ id: string; travel_time_factor: number }>(
-      'SELECT road_versions.id, travel_time_factor FROM road_versions, operator_settings',
-    );
-    if (!row) throw new UnavailableError('road_data_missing', 'No road data; run roads:import');
-    if (loaded?.versionId !== row.id) {
-      loaded = {
-        versionId: row.id,
-        actor: new Actor(createValhallaConfig(join(roadDataDirectory, row.id))),
-      };
+  async function getActor(): Promise<Actor> {
+    const versionId = await getRoadVersionId(database);
+    if (loaded?.versionId !== versionId) {
+      const actor = new Actor(createValhallaConfig(join(roadDataDirectory, versionId)));
+      loaded = { versionId, actor };
     }
-    return { actor: loaded.actor, travelTimeFactor: row.travel_time_factor };
+    return loaded.actor;
   }
 
   return {
-    async findRoute(origin, destination) {
-      const { actor, travelTimeFactor } = await getEngine();
+    findRoute(origin, destination, purpose = 'navigation') {
       const query = {
-        locations: [origin, destination].map(toLocation),
+        locations: [origin, destination].map((point) => ({
+          ...toLocation(point),
+          ...SNAP_OPTIONS[purpose],
+        })),
         costing: 'auto',
         directions_type: 'none',
       };
-      const response = await limitConcurrency(() => actor.route(query)).catch((error: unknown) => {
-        throw toRoutingError(error);
+      return enqueueCall(purpose, async () => {
+        const actor = await getActor();
+        const [response, travelTimeFactor] = await Promise.all([
+          actor.route(query).catch(throwRoutingError),
+          getTravelTimeFactor(database, clock.now(), timeZone),
+        ]);
+        const { summary, legs } = (response as RouteResponse).trip;
+        const path = decodePolyline(legs[0].shape, SHAPE_PRECISION);
+        return {
+          origin: path[0] ?? origin,
+          destination: path.at(-1) ?? destination,
+          path,
+          distanceMeters: Math.round(summary.length * 1000),
+          durationSeconds: Math.round(summary.time * travelTimeFactor),
+          freeFlowSeconds: Math.round(summary.time),
+        };
       });
-      const { trip } = response as RouteResponse;
-      const path = decodePolyline(trip.legs[0].shape, SHAPE_PRECISION);
-      return {
-        origin: path[0] ?? origin,
-        destination: path.at(-1) ?? destination,
-        path,
-        distanceMeters: Math.round(trip.summary.length * 1000),
-        durationSeconds: Math.round(trip.summary.time * travelTimeFactor),
-        freeFlowSeconds: Math.round(trip.summary.time),
-      };
     },
 
-    async matchTrace(trace) {
-      const { actor } = await getEngine();
+    matchTrace(trace) {
       const query = {
         shape: trace.map(toLocation),
         costing: 'auto',
         shape_match: 'map_snap',
+        trace_options: { gps_accuracy: 10 },
         filters: { attributes: ['shape'], action: 'include' },
       };
-      try {
-        const response = await limitConcurrency(() => actor.traceAttributes(query));
-        return decodePolyline(response.shape, SHAPE_PRECISION);
-      } catch {
-        return null;
-      }
+      return enqueueCall('metering', async () => {
+        const actor = await getActor();
+        const response = await actor.traceAttributes(query).catch(() => null);
+        return response && decodePolyline(response.shape, SHAPE_PRECISION);
+      });
     },
   };
 }

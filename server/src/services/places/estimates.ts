@@ -1,13 +1,27 @@
+import { Op } from 'sequelize';
 import { addSeconds } from '../../config/clock.js';
 import type { Context } from '../../context.js';
 import type { Estimate } from '../../database/models/Estimate.js';
-import { GoneError } from '../../errors/AppError.js';
-import { encodePolyline } from '../../geo/coordinates.js';
+import { GoneError, UnprocessableError } from '../../errors/AppError.js';
+import { encodePolyline, getDistanceMeters } from '../../geo/coordinates.js';
+import type { Route } from '../../geo/router.js';
 import type { EstimateRequest, EstimateView } from '../../schemas/places.js';
 import { getOperatorSettings } from '../operatorSettings.js';
 import { calculateFare } from '../trips/fare.js';
 
 const ESTIMATE_LIFETIME_SECONDS = 600;
+const MIN_STOP_SEPARATION_METERS = 50;
+
+/** Stops that snap to the same spot would otherwise be quoted the minimum fare for no ride. */
+function assertStopsAreSeparate({ origin, destination }: Route): void {
+  const distanceMeters = Math.round(getDistanceMeters(origin, destination));
+  if (distanceMeters < MIN_STOP_SEPARATION_METERS) {
+    throw new UnprocessableError(
+      'no_route',
+      `dropoff is ${distanceMeters} m from pickup; the minimum is ${MIN_STOP_SEPARATION_METERS} m`,
+    );
+  }
+}
 
 /** Routes and prices a trip, and stores the result so that a request can only refer to it by id. */
 export async function createEstimate(
@@ -16,9 +30,10 @@ export async function createEstimate(
   { pickup, dropoff }: EstimateRequest,
 ): Promise<Estimate> {
   const [route, { tariff }] = await Promise.all([
-    context.router.findRoute(pickup.location, dropoff.location),
+    context.router.findRoute(pickup.location, dropoff.location, 'estimate'),
     getOperatorSettings(context),
   ]);
+  assertStopsAreSeparate(route);
   return context.database.Estimate.create({
     passengerId,
     pickup: route.origin,
@@ -45,6 +60,10 @@ export async function getValidEstimate(
     throw new GoneError('estimate_expired', `Estimate ${estimateId} is expired or unknown`);
   }
   return estimate;
+}
+
+export async function purgeExpiredEstimates({ database, clock }: Context): Promise<void> {
+  await database.Estimate.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
 }
 
 export function serializeEstimate(estimate: Estimate): EstimateView {
