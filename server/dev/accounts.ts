@@ -4,15 +4,21 @@ import type { Context } from '../src/context.js';
 import type { ApplicationStatus } from '../src/database/models/DriverProfile.js';
 import type { Vehicle } from '../src/database/models/Trip.js';
 import type { Gender, Role, User } from '../src/database/models/User.js';
+import { applyBillingEvent } from '../src/services/subscriptions/billing.js';
+import { createSampleDocuments } from './sampleDocuments.js';
 
 export interface AccountOptions {
   role: Role;
   name?: string;
   gender?: Gender;
   phone?: string;
-  /** Drivers only. The defaults are an approved driver with an active subscription. */
-  applicationStatus?: ApplicationStatus;
+  /**
+   * Drivers only. The defaults are an approved driver with an active subscription and no documents.
+   * A null `applicationStatus` is a driver who has not applied.
+   */
+  applicationStatus?: ApplicationStatus | null;
   isSubscribed?: boolean;
+  hasDocuments?: boolean;
   vehicle?: Partial<Vehicle>;
 }
 
@@ -27,6 +33,7 @@ export const TEST_LOGINS = [
     phone: '+525550000003',
     name: 'Mariana Torres',
     gender: 'woman',
+    hasDocuments: true,
     vehicle: { plate: 'A12-BCD' },
   },
   {
@@ -35,6 +42,7 @@ export const TEST_LOGINS = [
     name: 'Jorge Medina',
     gender: 'man',
     isSubscribed: false,
+    hasDocuments: true,
     vehicle: { make: 'Chevrolet', model: 'Aveo', color: 'Blanco', plate: 'B45-KLM' },
   },
   {
@@ -44,17 +52,20 @@ export const TEST_LOGINS = [
     gender: 'woman',
     applicationStatus: 'submitted',
     isSubscribed: false,
+    hasDocuments: true,
     vehicle: { make: 'Kia', model: 'Rio', color: 'Rojo', plate: 'C78-NPR' },
   },
   { role: 'agent', phone: '+525550000006', name: 'Sofía Vargas', gender: 'woman' },
 ] satisfies AccountOptions[];
 
 async function createDriverRecords(
-  { database, clock }: Context,
+  context: Context,
   driverId: string,
   options: AccountOptions,
 ): Promise<void> {
-  const { applicationStatus = 'approved', isSubscribed = true, vehicle } = options;
+  const { database, clock } = context;
+  const { applicationStatus = 'approved', isSubscribed = true, hasDocuments, vehicle } = options;
+  if (applicationStatus === null) return;
   await database.DriverProfile.create({
     userId: driverId,
     licenceNo: `N${randomInt(1e7, 1e8)}`,
@@ -65,15 +76,22 @@ async function createDriverRecords(
     applicationStatus,
     submittedAt: clock.now(),
   });
+  if (hasDocuments) await createSampleDocuments(context, driverId);
   if (!isSubscribed) return;
-  const currentPeriodEnd = addSeconds(clock.now(), SUBSCRIBED_DAYS * SECONDS_PER_DAY);
-  await database.Subscription.create({
-    driverId,
-    status: 'active',
-    currentPeriodEnd,
-    usableUntil: addSeconds(currentPeriodEnd, 3 * SECONDS_PER_DAY),
-    priceMxn: 499,
-  });
+  await database.runTransaction((transaction) =>
+    applyBillingEvent(
+      context,
+      {
+        id: 'seed',
+        driverId,
+        type: 'paid',
+        occurredAt: clock.now(),
+        amountMxn: 499,
+        periodEnd: addSeconds(clock.now(), SUBSCRIBED_DAYS * SECONDS_PER_DAY),
+      },
+      transaction,
+    ),
+  );
 }
 
 /** Returns the account of `options.phone`, creating it with a complete profile if it is missing. */

@@ -25,6 +25,8 @@ export interface DriverProfile extends Row<DriverProfile> {
   applicationStatus: ApplicationStatus;
   rejectReason: string | null;
   submittedAt: Date;
+  /** What the driver quotes when paying the operator. */
+  paymentReference: CreationOptional<number>;
   navApp: CreationOptional<NavigationApp>;
   womenPassengersOnly: CreationOptional<boolean>;
   online: CreationOptional<boolean>;
@@ -51,6 +53,7 @@ export function defineDriverProfile(sequelize: Sequelize): ModelStatic<DriverPro
       applicationStatus: DataTypes.TEXT,
       rejectReason: DataTypes.TEXT,
       submittedAt: DataTypes.DATE,
+      paymentReference: DataTypes.INTEGER,
       navApp: DataTypes.TEXT,
       womenPassengersOnly: DataTypes.BOOLEAN,
       online: DataTypes.BOOLEAN,

@@ -1,9 +1,12 @@
 import { DataTypes, type CreationOptional, type ModelStatic, type Sequelize } from 'sequelize';
 import { defineIdColumn, type Row } from './columns.js';
 
-export const IMAGE_KINDS = ['photo', 'licence', 'ine', 'registration', 'insurance'] as const;
+export const DOCUMENT_KINDS = ['licence', 'ine', 'registration', 'insurance'] as const;
 
-export type ImageKind = (typeof IMAGE_KINDS)[number];
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/** A draft is an uploaded document that is not part of a submitted application yet. */
+export type ImageKind = 'photo' | DocumentKind | `draft_${DocumentKind}`;
 
 export interface Image extends Row<Image> {
   id: CreationOptional<string>;
