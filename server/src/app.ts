@@ -1,16 +1,16 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
-import { RULES } from './config/rules.js';
 import type { Context, Dependencies } from './context.js';
 import { NotFoundError } from './errors/AppError.js';
+import { identifyClient } from './middleware/authentication.js';
+import { limitBody } from './middleware/bodyLimit.js';
 import type { AppEnvironment } from './middleware/environment.js';
 import { handleError } from './middleware/errorHandler.js';
+import { queueEstimate } from './middleware/estimateQueue.js';
+import { recordRequest } from './middleware/requestLog.js';
 import { createBackgroundTasks } from './realtime/backgroundTasks.js';
 import { createEventBus } from './realtime/eventBus.js';
+import { MONITORING_PATHS } from './routes/health.js';
 import { apiRoutes } from './routes/index.js';
-import { createImageTooLargeError } from './services/accounts/images.js';
-
-const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 export interface App {
   context: Context;
@@ -26,14 +26,10 @@ export function createApp(dependencies: Dependencies): App {
     c.set('context', context);
     return next();
   });
-  hono.use(
-    bodyLimit({
-      maxSize: RULES.maxImageBytes + MULTIPART_OVERHEAD_BYTES,
-      onError() {
-        throw createImageTooLargeError();
-      },
-    }),
-  );
+  hono.use(recordRequest);
+  hono.use((c, next) => (MONITORING_PATHS.includes(c.req.path) ? next() : identifyClient(c, next)));
+  hono.use(limitBody);
+  hono.post('/estimates', queueEstimate);
   hono.route('/', apiRoutes);
   hono.notFound((c) => handleError(new NotFoundError('Route'), c));
   hono.onError(handleError);

@@ -1,4 +1,3 @@
-import { pino } from 'pino';
 import { systemClock, type Clock } from './config/clock.js';
 import type { Settings } from './config/settings.js';
 import type { Dependencies } from './context.js';
@@ -6,6 +5,7 @@ import { openDatabase } from './database/database.js';
 import { createGeocoder } from './geo/geocoder.js';
 import { createValhallaRouter } from './geo/valhallaRouter.js';
 import { createGatewaySmsSender, createSmtpMailSender } from './messaging/smtp.js';
+import { createLogger } from './monitoring/logger.js';
 
 /** Builds the production implementation of every dependency. */
 export function createDependencies(settings: Settings, clock: Clock = systemClock): Dependencies {
@@ -15,7 +15,7 @@ export function createDependencies(settings: Settings, clock: Clock = systemCloc
     settings,
     database,
     clock,
-    logger: pino({ level: settings.LOG_LEVEL }),
+    logger: createLogger(settings.LOG_LEVEL),
     router: createValhallaRouter({
       database,
       clock,

@@ -30,6 +30,8 @@ const SettingsSchema = z
       .optional(),
     TURN_SECRET: z.string().min(16).optional(),
     METRICS_TOKEN: z.string().min(16).optional(),
+    ACCOUNT_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+    ADDRESS_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
     RETENTION_DAYS: z.coerce.number().int().min(31).default(90),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })

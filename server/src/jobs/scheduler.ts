@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context.js';
+import { getMetrics } from '../monitoring/metrics.js';
 
 /** Periodic work. Every instance runs every job, so a job must be safe to run concurrently. */
 export interface Job {
@@ -13,11 +14,10 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
   const controller = new AbortController();
   const loops = jobs.map(async (job) => {
     while (!controller.signal.aborted) {
-      await job
-        .run(context)
-        .catch((error: unknown) =>
-          context.logger.error({ err: error, jobName: job.name }, 'Job failed'),
-        );
+      await job.run(context).catch((error: unknown) => {
+        getMetrics(context).jobFailures.inc({ name: job.name });
+        context.logger.error({ err: error, jobName: job.name }, 'Job failed');
+      });
       await setTimeout(job.intervalMs, undefined, { signal: controller.signal }).catch(
         () => undefined,
       );

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
+import { setTimeout } from 'node:timers/promises';
 import type pgListen from 'pg-listen';
 import type { Dependencies } from '../context.js';
+import { CONNECTION_OPTIONS } from '../database/database.js';
 import type { ServerEvent } from '../schemas/events.js';
 import type { BackgroundTasks } from './backgroundTasks.js';
 
@@ -11,6 +13,9 @@ const createSubscriber: typeof pgListen.default = createRequire(import.meta.url)
 const CHANNEL = 'parejo_events';
 /** A NOTIFY payload holds 7,999 bytes, and a code point takes at most four. */
 const CHUNK_PATTERN = /[^]{1,1900}/gu;
+const FLUSH_DELAY_MS = 5;
+const RETRY_DELAY_MS = 500;
+const CONNECTION_CHECK_INTERVAL_MS = 5000;
 
 /** The recipient that stands for every signed-in agent. Any other recipient is a user id. */
 export const ALL_AGENTS = 'agents';
@@ -18,10 +23,19 @@ export const ALL_AGENTS = 'agents';
 type Listener = (recipient: string, event: ServerEvent) => void;
 type Delivery = [recipient: string, event: ServerEvent];
 
+interface Batch {
+  deliveries: Delivery[];
+  /** The sender's previous batch may not have been sent. */
+  followsLoss: boolean;
+}
+
 export interface EventBus {
   /** Delivers `event` on every instance, at most once. Call it after the change has committed. */
   publish(recipient: string, event: ServerEvent): void;
   subscribe(listener: Listener): void;
+  /** Calls `listener` when delivery resumes after events from other instances may have been lost. */
+  subscribeToLoss(listener: () => void): void;
+  isConnected(): boolean;
   connect(): Promise<void>;
   close(): Promise<void>;
 }
@@ -32,60 +46,96 @@ export function createEventBus(
 ): EventBus {
   const instanceId = randomUUID();
   const listeners: Listener[] = [];
+  const lossListeners: (() => void)[] = [];
   const subscriber = createSubscriber(
-    { connectionString: settings.DATABASE_URL },
-    { parse: (payload) => payload, retryTimeout: Infinity },
+    { ...CONNECTION_OPTIONS, connectionString: settings.DATABASE_URL },
+    {
+      parse: (payload) => payload,
+      retryTimeout: Infinity,
+      paranoidChecking: CONNECTION_CHECK_INTERVAL_MS,
+    },
   );
-  let outbox: Delivery[] = [];
+  let outbox: Batch = { deliveries: [], followsLoss: false };
   let isFlushing = false;
+  let isConnected = false;
   let receivedJson = '';
 
   function deliverLocally([recipient, event]: Delivery): void {
     listeners.forEach((listener) => listener(recipient, event));
   }
 
+  function reportLoss(): void {
+    logger.warn('Events from other instances may have been lost');
+    lossListeners.forEach((listener) => listener());
+  }
+
   /** One statement sends a whole batch, so its chunks arrive together and in order. */
+  async function sendBatch(batch: Batch): Promise<void> {
+    const chunks = JSON.stringify(batch).match(CHUNK_PATTERN) ?? [];
+    const payloads = chunks.map(
+      (chunk, index) => `${instanceId} ${index + 1} ${chunks.length}\n${chunk}`,
+    );
+    await database.queryPrepared({
+      name: 'sendEvents',
+      text: `SELECT pg_notify('${CHANNEL}', payload) FROM unnest($1::text[]) payload`,
+      values: [payloads],
+    });
+  }
+
+  /** A failed batch may have arrived, so it is not repeated; the next batch announces the loss. */
   async function flushOutbox(): Promise<void> {
     isFlushing = true;
-    try {
-      while (outbox.length > 0) {
-        const chunks = JSON.stringify(outbox).match(CHUNK_PATTERN) ?? [];
-        outbox = [];
-        const payloads = chunks.map(
-          (chunk, index) => `${instanceId} ${index + 1} ${chunks.length}\n${chunk}`,
-        );
-        await database.query(
-          `SELECT pg_notify('${CHANNEL}', payload) FROM unnest($payloads::text[]) payload`,
-          { payloads },
-        );
-      }
-    } finally {
-      isFlushing = false;
-    }
+    do {
+      await setTimeout(outbox.followsLoss ? RETRY_DELAY_MS : FLUSH_DELAY_MS);
+      const batch = outbox;
+      outbox = { deliveries: [], followsLoss: false };
+      await sendBatch(batch).catch((error: unknown) => {
+        logger.warn({ err: error }, 'Sending events failed');
+        outbox.followsLoss = true;
+      });
+    } while (outbox.deliveries.length > 0 || (outbox.followsLoss && isConnected));
+    isFlushing = false;
+  }
+
+  function scheduleFlush(): void {
+    if (!isFlushing) tasks.start('flushOutbox', flushOutbox);
   }
 
   subscriber.notifications.on(CHANNEL, (payload: string) => {
+    if (payload.startsWith(instanceId)) return;
     const headerLength = payload.indexOf('\n');
-    const [senderId, chunkNumber, chunkCount] = payload.slice(0, headerLength).split(' ');
-    if (senderId === instanceId) return;
+    const [, chunkNumber, chunkCount] = payload.slice(0, headerLength).split(' ');
     receivedJson = (chunkNumber === '1' ? '' : receivedJson) + payload.slice(headerLength + 1);
     if (chunkNumber !== chunkCount) return;
-    const deliveries: Delivery[] = JSON.parse(receivedJson);
-    deliveries.forEach(deliverLocally);
+    const batch: Batch = JSON.parse(receivedJson);
+    batch.deliveries.forEach(deliverLocally);
+    if (batch.followsLoss) reportLoss();
   });
   subscriber.events.on('error', (error) => logger.error({ err: error }, 'Event listener failed'));
+  subscriber.events.on('reconnect', () => (isConnected = false));
 
   return {
     publish(recipient, event) {
       deliverLocally([recipient, event]);
-      outbox.push([recipient, event]);
-      if (!isFlushing) tasks.start('flushOutbox', flushOutbox);
+      outbox.deliveries.push([recipient, event]);
+      scheduleFlush();
     },
     subscribe: (listener) => void listeners.push(listener),
+    subscribeToLoss: (listener) => void lossListeners.push(listener),
+    isConnected: () => isConnected,
     async connect() {
       await subscriber.connect();
       await subscriber.listenTo(CHANNEL);
+      isConnected = true;
+      subscriber.events.on('connected', () => {
+        isConnected = true;
+        reportLoss();
+        if (outbox.followsLoss) scheduleFlush();
+      });
     },
-    close: () => subscriber.close(),
+    close() {
+      isConnected = false;
+      return subscriber.close();
+    },
   };
 }

@@ -1,89 +1,116 @@
-import type { Server } from 'node:http';
-import { WebSocketServer, type RawData, type WebSocket } from 'ws';
+import type { IncomingMessage, Server } from 'node:http';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { LIMITS } from '../config/limits.js';
 import type { Context } from '../context.js';
-import { ClientMessageSchema, type ClientMessage, type ServerEvent } from '../schemas/events.js';
 import { findSessionUser, type SessionUser } from '../services/auth/sessions.js';
+import { enforceRequestRate, findClientAddress } from '../services/requestRates.js';
 import { handleClientMessage } from './clientMessages.js';
+import { createConnection, type Connection } from './connection.js';
 import { ALL_AGENTS } from './eventBus.js';
 
 const AUTHENTICATION_TIMEOUT_MS = 5000;
-const MAX_FRAME_BYTES = 32 * 1024;
-const CLOSE_CODES = { invalidMessage: 4400, unauthenticated: 4401 };
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 
-function parseMessage(data: RawData): ClientMessage | null {
-  try {
-    return ClientMessageSchema.parse(JSON.parse(data.toString()));
-  } catch {
-    return null;
-  }
-}
-
-function sendEvent(socket: WebSocket, event: ServerEvent): void {
-  socket.send(JSON.stringify(event));
-}
+/** After lost events clients reconnect at 200 a second, so that their refetches do not pile up. */
+const RECONNECT_SPACING_MS = 5;
 
 /** Serves `/events`. A client sends `authenticate` first, then receives its user's events. */
 export function attachSocketServer(context: Context, httpServer: Server): { close(): void } {
   const socketServer = new WebSocketServer({
     server: httpServer,
     path: '/events',
-    maxPayload: MAX_FRAME_BYTES,
+    maxPayload: LIMITS.maxFrameBytes,
+    verifyClient({ req }: { req: IncomingMessage }, respond) {
+      enforceRequestRate(context, 'requestsPerAddress', findClientAddress(context, req)).then(
+        () => respond(true),
+        () => respond(false, 429),
+      );
+    },
   });
-  const socketsByRecipient = new Map<string, Map<WebSocket, SessionUser>>();
+  const connections = new Set<Connection>();
+  const connectionsByRecipient = new Map<string, Map<Connection, SessionUser>>();
 
-  function registerSocket(recipient: string, socket: WebSocket, user: SessionUser): void {
-    const sockets = socketsByRecipient.get(recipient) ?? new Map<WebSocket, SessionUser>();
-    socketsByRecipient.set(recipient, sockets.set(socket, user));
-    socket.once('close', () => {
-      sockets.delete(socket);
-      if (sockets.size === 0) socketsByRecipient.delete(recipient);
+  function registerConnection(recipient: string, connection: Connection, user: SessionUser): void {
+    const registered = connectionsByRecipient.get(recipient) ?? new Map<Connection, SessionUser>();
+    connectionsByRecipient.set(recipient, registered.set(connection, user));
+    connection.onClose(() => {
+      registered.delete(connection);
+      if (registered.size === 0) connectionsByRecipient.delete(recipient);
     });
   }
 
-  async function authenticateSocket(socket: WebSocket, token: string): Promise<SessionUser | null> {
-    const user = await findSessionUser(context, token);
-    if (!user || socket.readyState !== socket.OPEN) {
-      socket.close(CLOSE_CODES.unauthenticated);
+  /** The oldest sockets make way, because a phone that changes networks leaves dead ones behind. */
+  function closeExcessConnections(userId: string): void {
+    const oldestFirst = [...(connectionsByRecipient.get(userId)?.keys() ?? [])];
+    for (const connection of oldestFirst.slice(0, -LIMITS.maxSocketsPerUser))
+      connection.close('too_many_sockets');
+  }
+
+  async function authenticateConnection(
+    connection: Connection,
+    token: string,
+  ): Promise<SessionUser | null> {
+    const user = await findSessionUser(context, token).catch((error: unknown) => {
+      context.logger.warn({ err: error }, 'Socket authentication failed');
+      connection.close('service_unavailable');
+    });
+    if (!user || !connection.isOpen()) {
+      connection.close('unauthenticated');
       return null;
     }
-    registerSocket(user.id, socket, user);
-    if (user.role === 'agent') registerSocket(ALL_AGENTS, socket, user);
-    sendEvent(socket, { type: 'ready' });
+    registerConnection(user.id, connection, user);
+    if (user.role === 'agent') registerConnection(ALL_AGENTS, connection, user);
+    closeExcessConnections(user.id);
+    connection.send({ type: 'ready' });
     return user;
   }
 
-  socketServer.on('connection', (socket) => {
+  function acceptSocket(socket: WebSocket): void {
     let user: SessionUser | null = null;
-    const timer = setTimeout(
-      () => user ?? socket.close(CLOSE_CODES.unauthenticated),
+    const connection: Connection = createConnection(context, socket, async (message) => {
+      if (user) return handleClientMessage(context, user, message, connection.send);
+      if (message.type !== 'authenticate') return connection.close('invalid_message');
+      clearTimeout(authenticationTimer);
+      if (connection.isOpen()) user = await authenticateConnection(connection, message.token);
+    });
+    const authenticationTimer = setTimeout(
+      () => connection.close('unauthenticated'),
       AUTHENTICATION_TIMEOUT_MS,
     );
-    socket.on('close', () => clearTimeout(timer));
-    socket.on('error', (error) => context.logger.debug({ err: error }, 'Socket failed'));
-    socket.on('message', (data) =>
-      context.tasks.start('handleSocketMessage', async () => {
-        const message = parseMessage(data);
-        if (message && user)
-          await handleClientMessage(context, user, message, (event) => sendEvent(socket, event));
-        else if (message?.type === 'authenticate')
-          user = await authenticateSocket(socket, message.token);
-        else socket.close(CLOSE_CODES.invalidMessage);
-      }),
-    );
-  });
+    connections.add(connection);
+    connection.onClose(() => {
+      clearTimeout(authenticationTimer);
+      connections.delete(connection);
+    });
+  }
+
+  socketServer.on('connection', acceptSocket);
+  // `ws` repeats the HTTP server's errors here; without a listener a busy port would throw twice.
+  socketServer.on('error', (error) => context.logger.error({ err: error }, 'HTTP server failed'));
 
   context.events.subscribe((recipient, event) => {
-    socketsByRecipient.get(recipient)?.forEach((user, socket) => {
-      if (event.type !== 'session.ended') sendEvent(socket, event);
+    connectionsByRecipient.get(recipient)?.forEach((user, connection) => {
+      if (event.type !== 'session.ended') connection.send(event);
       else if (event.sessionId === null || event.sessionId === user.sessionId)
-        socket.close(CLOSE_CODES.unauthenticated);
+        connection.close('unauthenticated');
     });
   });
 
+  // Reconnecting makes a client refetch, and checks its session in case the lost event ended it.
+  context.events.subscribeToLoss(() =>
+    [...connections].forEach((connection, index) =>
+      setTimeout(() => connection.close('events_lost'), index * RECONNECT_SPACING_MS).unref(),
+    ),
+  );
+
   return {
     close() {
-      socketServer.clients.forEach((socket) => socket.terminate());
       socketServer.close();
+      connections.forEach((connection) => connection.close('shutdown'));
+      setTimeout(
+        () => socketServer.clients.forEach((socket) => socket.terminate()),
+        CLOSE_HANDSHAKE_TIMEOUT_MS,
+      ).unref();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
 import { defineInstanceState, type Context } from '../../context.js';
+import { createBatcher } from '../../database/batcher.js';
 import type { Role, UserStatus } from '../../database/models/User.js';
 
 export interface SessionUser {
@@ -16,21 +16,18 @@ function hashToken(token: string): string {
 }
 
 /** Batches concurrent lookups without caching, so that sign-out and suspension act at once. */
-const getSessionLoader = defineInstanceState(
-  ({ database }) =>
-    new DataLoader<string, SessionUser | null>(
-      async (tokenHashes) => {
-        const users = await database.query<SessionUser>(
-          `SELECT users.id, role, status, token_hash AS "sessionId"
-           FROM sessions JOIN users ON users.id = user_id
-           WHERE token_hash = ANY($tokenHashes) AND status <> 'deleted'`,
-          { tokenHashes },
-        );
-        const usersByTokenHash = new Map(users.map((user) => [user.sessionId, user]));
-        return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
-      },
-      { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-    ),
+const getSessionLoader = defineInstanceState(({ database }) =>
+  createBatcher<string, SessionUser | null>(async (tokenHashes) => {
+    const users = await database.queryPrepared<SessionUser>({
+      name: 'findSessionUsers',
+      text: `SELECT users.id, role, status, token_hash AS "sessionId"
+             FROM sessions JOIN users ON users.id = user_id
+             WHERE token_hash = ANY($1) AND status <> 'deleted'`,
+      values: [tokenHashes],
+    });
+    const usersByTokenHash = new Map(users.map((user) => [user.sessionId, user]));
+    return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
+  }),
 );
 
 export function findSessionUser(context: Context, token: string): Promise<SessionUser | null> {

@@ -6,15 +6,15 @@ import type { Fix } from './position.js';
 const MAX_FUTURE_SECONDS = 30;
 const MAX_AGE_SECONDS = 86_400;
 
-/** Returns `ping` on the server's clock, or null when it is mocked, at 0,0 or implausibly dated. */
+/** Returns `ping` on the server's clock, or null when it is mocked, zeroed or implausibly dated. */
 export function parseFix(ping: Ping, sentAt: string, now: Date): Fix | null {
   const { location, heading } = ping;
   const recordedAt = correctPhoneTime(ping.recordedAt, sentAt, now);
   const ageSeconds = getSecondsBetween(recordedAt, now);
-  const isNullIsland = Math.abs(location.lat) < 0.01 && Math.abs(location.lng) < 0.01;
+  const hasZeroCoordinate = Math.abs(location.lat) < 0.01 || Math.abs(location.lng) < 0.01;
   if (
     ping.mocked ||
-    isNullIsland ||
+    hasZeroCoordinate ||
     ageSeconds < -MAX_FUTURE_SECONDS ||
     ageSeconds > MAX_AGE_SECONDS
   )

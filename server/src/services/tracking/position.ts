@@ -1,9 +1,18 @@
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.js';
 import type { Leg, Trip } from '../../database/models/Trip.js';
 import { decodePolyline, type Coordinates } from '../../geo/coordinates.js';
-import { getPathProgress, type PathProgress } from '../../geo/pathProgress.js';
+import {
+  getPathProgress,
+  measurePath,
+  type MeasuredPath,
+  type PathProgress,
+} from '../../geo/pathProgress.js';
 import type { DriverPosition } from '../../schemas/trips.js';
 import { isActiveStatus } from '../trips/access.js';
+
+/** About 5,000 legs across a city. */
+const MAX_CACHED_POLYLINE_CHARACTERS = 5_000_000;
 
 export interface Fix {
   location: Coordinates;
@@ -15,8 +24,19 @@ export interface LegProgress extends PathProgress {
   etaSeconds: number;
 }
 
-export function getLegProgress(leg: Leg, location: Coordinates): LegProgress {
-  const progress = getPathProgress(decodePolyline(leg.polyline), location);
+/** Every ping of a leg needs its path, and decoding costs more than the rest of the ping. */
+const pathsByPolyline = new LRUCache<string, MeasuredPath>({
+  maxSize: MAX_CACHED_POLYLINE_CHARACTERS,
+  sizeCalculation: (_path, polyline) => polyline.length + 1,
+  memoMethod: (polyline) => measurePath(decodePolyline(polyline)),
+});
+
+export function getLegProgress(
+  leg: Leg,
+  location: Coordinates,
+  heading: number | null = null,
+): LegProgress {
+  const progress = getPathProgress(pathsByPolyline.memo(leg.polyline), location, heading);
   const remainingFraction = progress.remainingMeters / progress.totalMeters || 0;
   return { ...progress, etaSeconds: Math.round(leg.durationSeconds * remainingFraction) };
 }
@@ -46,5 +66,5 @@ export async function findDriverPosition(
     heading: profile.lastHeading,
     recordedAt: profile.lastSeenAt,
   };
-  return serializePosition(fix, trip.leg && getLegProgress(trip.leg, fix.location));
+  return serializePosition(fix, trip.leg && getLegProgress(trip.leg, fix.location, fix.heading));
 }
