@@ -20,6 +20,7 @@ export function createDependencies(settings: Settings, clock: Clock = systemCloc
       database,
       clock,
       roadDataDirectory: settings.ROAD_DATA_DIRECTORY,
+      timeZone: settings.TIME_ZONE,
     }),
     geocoder: createGeocoder(database),
     mailSender,
