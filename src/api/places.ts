@@ -19,3 +19,27 @@ export async function createEstimate(
 ): Promise<ResponseBody<'createEstimate'>> {
   return (await apiClient.post('/estimates', body)).data;
 }
+
+export async function getPlaceShortcuts(): Promise<ResponseBody<'getPlaceShortcuts'>> {
+  return (await apiClient.get('/places/shortcuts')).data;
+}
+
+export async function savePlace(
+  body: RequestBody<'savePlace'>,
+): Promise<ResponseBody<'savePlace'>> {
+  return (await apiClient.post('/places/saved', body)).data;
+}
+
+export async function deleteSavedPlace(placeId: string): Promise<ResponseBody<'deleteSavedPlace'>> {
+  return (await apiClient.delete(`/places/saved/${placeId}`)).data;
+}
+
+export async function getNearbyCars(location: Coordinates): Promise<ResponseBody<'getNearbyCars'>> {
+  return (await apiClient.get('/nearby/cars', { params: location })).data;
+}
+
+export async function checkWomenDrivers(
+  location: Coordinates,
+): Promise<ResponseBody<'checkWomenDrivers'>> {
+  return (await apiClient.get('/nearby/women-drivers', { params: location })).data;
+}

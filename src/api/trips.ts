@@ -33,3 +33,17 @@ export async function cancelTrip(tripId: string): Promise<ResponseBody<'cancelTr
 export async function waiveStartPin(tripId: string): Promise<ResponseBody<'waiveStartPin'>> {
   return (await apiClient.delete(`/trips/${tripId}/start-pin`)).data;
 }
+
+export async function estimateNewDestination(
+  tripId: string,
+  body: RequestBody<'estimateNewDestination'>,
+): Promise<ResponseBody<'estimateNewDestination'>> {
+  return (await apiClient.post(`/trips/${tripId}/destination-estimate`, body)).data;
+}
+
+export async function changeDestination(
+  tripId: string,
+  body: RequestBody<'changeDestination'>,
+): Promise<ResponseBody<'changeDestination'>> {
+  return (await apiClient.put(`/trips/${tripId}/destination`, body)).data;
+}

@@ -4,24 +4,18 @@ import { Search } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../screens/account/AccountScreen';
-import { EstimateScreen } from '../screens/passenger/EstimateScreen';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { PassengerTripScreen } from '../screens/passenger/PassengerTripScreen';
-import { SearchScreen } from '../screens/passenger/SearchScreen';
 import { HistoryScreen } from '../screens/trips/HistoryScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { useTripStore } from '../store/trip';
 import { accountScreens } from './accountScreens';
 import { contactScreens } from './contactScreens';
 import { safetyScreens } from './safetyScreens';
+import { placeScreens } from './placeScreens';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import type { TabParams } from './types';
-
-export type PassengerParams = {
-  Search: undefined;
-  Estimate: undefined;
-};
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -58,13 +52,12 @@ export function PassengerNavigator(): ReactElement {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={PassengerTabs} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Estimate" component={EstimateScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           {accountScreens}
         </>
       )}
       <Stack.Group navigationKey={hasTrip ? 'trip' : 'idle'}>
+        {placeScreens}
         {contactScreens}
         {safetyScreens}
       </Stack.Group>

@@ -6,7 +6,7 @@ import type { AuthParams } from './AuthNavigator';
 import type { ContactParams } from './contactScreens';
 import type { DriverParams } from './DriverNavigator';
 import type { MembershipParams } from './membershipScreens';
-import type { PassengerParams } from './PassengerNavigator';
+import type { PlaceParams } from './placeScreens';
 import type { SafetyParams } from './safetyScreens';
 import type { SupportParams } from './SupportNavigator';
 
@@ -24,7 +24,7 @@ export type RootParams = AuthParams &
   ContactParams &
   SafetyParams &
   MembershipParams &
-  PassengerParams &
+  PlaceParams &
   DriverParams & {
     Tabs: NavigatorScreenParams<TabParams> | undefined;
     /** The only root screen while a trip is on, so that going back never leaves it. */

@@ -1,23 +1,15 @@
 import { create } from 'zustand';
-import type { Stop } from '../api/types';
+import { persist } from 'zustand/middleware';
+import { createPersistOptions } from './persistence';
 import { onSessionEnd } from './session';
 
 interface BookingState {
-  /** A pickup that the passenger chose. When null, the phone's location is the pickup. */
-  chosenPickup: Stop | null;
-  dropoff: Stop | null;
+  /** Stays as the passenger last set it, so that she does not have to remember it on each trip. */
   womenOnly: boolean;
 }
 
-export const useBookingStore = create<BookingState>(() => ({
-  chosenPickup: null,
-  dropoff: null,
-  womenOnly: false,
-}));
+export const useBookingStore = create<BookingState>()(
+  persist<BookingState>(() => ({ womenOnly: false }), createPersistOptions('booking')),
+);
 
-/** Forgets the stops of a requested trip. Women-only stays on for the next one. */
-export function clearBookingStops(): void {
-  useBookingStore.setState({ chosenPickup: null, dropoff: null });
-}
-
-onSessionEnd(() => useBookingStore.setState(useBookingStore.getInitialState()));
+onSessionEnd(() => useBookingStore.setState({ womenOnly: false }));

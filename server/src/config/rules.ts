@@ -21,5 +21,10 @@ export const RULES = {
   maxRatingCommentLength: 500,
   maxReportLength: 1000,
   maxChatMessageLength: 500,
+  subscriptionGraceDays: 3,
+  /** People type separators in a plate or licence number. The two patterns apply without them, in upper case. */
+  separatorPattern: '[\\s._/·‐-―−-]',
+  platePattern: '^(?=.*\\d)[A-Z\\d]{5,8}$',
+  licenceNoPattern: '^(?=.*\\d)[A-Z\\d]{5,20}$',
   banknotesMxn: [50, 100, 200, 500, 1000],
 } as const;

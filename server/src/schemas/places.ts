@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { RULES } from '../config/rules.js';
+import { SAVED_PLACE_KINDS } from '../database/models/SavedPlace.js';
 import { PLACE_KINDS } from '../geo/geocoder.js';
 import { CoordinatesSchema, createTextSchema, TimestampSchema } from './common.js';
 
@@ -39,6 +40,47 @@ export const EstimateSchema = z
   })
   .openapi('Estimate');
 
+export const DestinationEstimateSchema = EstimateSchema.pick({
+  dropoff: true,
+  distanceMeters: true,
+  durationSeconds: true,
+  fareMxn: true,
+  routePolyline: true,
+}).openapi('DestinationEstimate', {
+  description: 'Covers the whole trip, including the part already driven.',
+});
+
+export const NewSavedPlaceSchema = z.object({
+  kind: z.enum(SAVED_PLACE_KINDS).openapi('SavedPlaceKind'),
+  label: createTextSchema(RULES.maxPlaceLabelLength).optional(),
+  stop: StopSchema,
+});
+
+export const PlaceShortcutsSchema = z
+  .object({
+    saved: z.array(
+      z
+        .object({
+          id: z.uuid(),
+          kind: NewSavedPlaceSchema.shape.kind,
+          label: z.string().nullable(),
+          stop: StopSchema,
+        })
+        .openapi('SavedPlace'),
+    ),
+    recent: z.array(StopSchema),
+  })
+  .openapi('PlaceShortcuts');
+
+export const NearbyCarsSchema = z.object({
+  cars: z.array(z.object({ location: CoordinatesSchema, heading: z.number().nullable() })),
+  pickupEtaSeconds: z.int().nullable(),
+});
+
+export type DestinationEstimate = z.infer<typeof DestinationEstimateSchema>;
+export type NewSavedPlace = z.infer<typeof NewSavedPlaceSchema>;
+export type PlaceShortcuts = z.infer<typeof PlaceShortcutsSchema>;
+export type NearbyCars = z.infer<typeof NearbyCarsSchema>;
 export type Stop = z.infer<typeof StopSchema>;
 export type EstimateRequest = z.infer<typeof EstimateRequestSchema>;
 export type EstimateView = z.infer<typeof EstimateSchema>;

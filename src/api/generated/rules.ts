@@ -21,6 +21,10 @@ export const RULES = {
   "maxRatingCommentLength": 500,
   "maxReportLength": 1000,
   "maxChatMessageLength": 500,
+  "subscriptionGraceDays": 3,
+  "separatorPattern": "[\\s._/·‐-―−-]",
+  "platePattern": "^(?=.*\\d)[A-Z\\d]{5,8}$",
+  "licenceNoPattern": "^(?=.*\\d)[A-Z\\d]{5,20}$",
   "banknotesMxn": [
     50,
     100,

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Trip } from '../../api/types';
 import { useServices } from '../../services/AppServices';
-import { RouteLine, usePath } from './RouteLine';
-import { StopMarker } from './StopMarker';
+import { RouteLayers } from './RouteLayers';
+import { usePath } from './RouteLine';
 
 /** A still map of a trip's route, for scrolling screens. `children` are extra markers. */
 export function RouteMapCard({
@@ -19,9 +19,7 @@ export function RouteMapCard({
         padding={{ top: 0, bottom: 0 }}
         isInteractive={false}
       >
-        <RouteLine path={path} />
-        <StopMarker kind="pickup" location={trip.pickup.location} />
-        <StopMarker kind="dropoff" location={trip.dropoff.location} />
+        <RouteLayers path={path} pickup={trip.pickup.location} dropoff={trip.dropoff.location} />
         {children}
       </map.View>
     </View>

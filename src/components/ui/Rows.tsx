@@ -9,6 +9,8 @@ import type { Tone } from './tones';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** What screen readers say for a pressable row, when title and subtitle are not enough. */
+  label?: string;
   icon?: LucideIcon;
   tone?: Tone;
   /** Replaces the icon tile. */
@@ -22,6 +24,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  label,
   icon,
   tone,
   leading,
@@ -30,7 +33,7 @@ export function ListRow({
   requiresConnection,
 }: ListRowProps): ReactElement {
   const { isRunning, isDisabled, pressableProps } = usePressAction({
-    label: subtitle ? `${title}, ${subtitle}` : title,
+    label: label ?? (subtitle ? `${title}, ${subtitle}` : title),
     onPress: () => onPress?.(),
     requiresConnection,
   });

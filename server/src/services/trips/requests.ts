@@ -9,6 +9,7 @@ import { generateDigits } from '../auth/signInCodes.js';
 import { advanceSearch } from '../dispatch/search.js';
 import { createEstimate, getValidEstimate } from '../places/estimates.js';
 import { findActiveTrip, getOwnTrip, ROW_LOCK } from './access.js';
+import { assertMayRequestWomenOnly } from './womenOnly.js';
 
 type TripOptions = Pick<Trip, 'requestKey' | 'womenOnly' | 'pickupNote' | 'banknoteMxn'> & {
   excludedDriverIds: string[];
@@ -40,9 +41,7 @@ async function createTrip(
     if (existingTrip) return existingTrip;
     if (passenger.status !== 'active')
       throw new ForbiddenError('account_suspended', `User status is ${passenger.status}`);
-    if (options.womenOnly && passenger.gender !== 'woman') {
-      throw new ForbiddenError('women_only_not_allowed', 'womenOnly requires gender woman');
-    }
+    if (options.womenOnly) assertMayRequestWomenOnly(passenger);
     if (await findActiveTrip(context, passengerId, 'passenger', transaction)) {
       throw new ConflictError('active_trip_exists', 'The passenger already has an active trip');
     }

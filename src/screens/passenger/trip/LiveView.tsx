@@ -1,8 +1,8 @@
-import { Clock } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RULES } from '../../../api/generated/rules';
 import type { Trip } from '../../../api/types';
 import { CallButton } from '../../../components/contact/CallButton';
 import { ChatButton } from '../../../components/contact/ChatButton';
@@ -13,56 +13,17 @@ import { StuckTripBanner } from '../../../components/safety/StuckTripBanner';
 import { ShareButton } from '../../../components/sharing/ShareButton';
 import { LiveTripLayers, useLegFocusPoints } from '../../../components/trip/LiveTripLayers';
 import { PersonRow, Plate } from '../../../components/trip/PersonRow';
-import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/Rows';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePassengerPositionFallback } from '../../../hooks/usePassengerPositionFallback';
-import { useServerNow } from '../../../hooks/useServerNow';
-import { useIsConnected } from '../../../store/connection';
-import { usePositionStore } from '../../../store/trip';
-import { formatVehicle, getWholeMinutes } from '../../../utils/format';
+import { formatPesos, formatVehicle, getGenderContext } from '../../../utils/format';
 import { getStopLabel } from '../../../utils/stops';
-import { cancelOwnTrip } from './cancelOwnTrip';
-
-function EtaTile(): ReactElement | null {
-  const { t } = useTranslation();
-  const minutes = usePositionStore(({ position }) =>
-    typeof position?.etaSeconds === 'number' ? getWholeMinutes(position.etaSeconds) : null,
-  );
-  if (minutes === null) return null;
-  return (
-    <View
-      accessible
-      role="timer"
-      aria-label={t('passenger.live.eta', { minutes })}
-      className="min-w-16 items-center rounded-button bg-primary px-3 py-1.5"
-    >
-      <Text variant="figureLarge" color="onPrimary">
-        {minutes}
-      </Text>
-      <Text variant="small" color="onPrimary" className="-mt-1">
-        min
-      </Text>
-    </View>
-  );
-}
-
-function LocationDelayBanner(): ReactElement | null {
-  const { t } = useTranslation();
-  const now = useServerNow();
-  const isConnected = useIsConnected();
-  const isDelayed = usePositionStore(
-    ({ position }) =>
-      position !== null &&
-      now - Date.parse(position.recordedAt) >= RULES.locationDelaySeconds * 1000,
-  );
-  return isDelayed && isConnected ? (
-    <Banner icon={Clock} message={t('passenger.live.locationDelayed')} />
-  ) : null;
-}
+import { CancelTripButton } from './CancelTripButton';
+import { EtaTile } from './EtaTile';
+import { LocationDelayBanner } from './LocationDelayBanner';
+import { StartPinRow } from './StartPinRow';
 
 export function LiveView({
   trip,
@@ -72,16 +33,24 @@ export function LiveView({
   status: 'accepted' | 'arrived' | 'in_progress';
 }): ReactElement {
   const { t } = useTranslation();
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const name = trip.counterpart?.firstName;
-  const title = t(`passenger.live.${status}`, { name });
+  const navigation = useNavigation();
+  const { counterpart: driver, vehicle, startPin } = trip;
+  const title = t(`passenger.live.${status}`, { name: driver?.firstName });
   const subtitles = {
-    accepted: t('passenger.live.waitAt', { address: getStopLabel(trip.pickup) }),
+    accepted: t('passenger.live.waitAt', {
+      address: getStopLabel(trip.pickup),
+      context: getGenderContext(driver?.gender),
+    }),
     arrived: t('passenger.live.checkPlate'),
     in_progress: t('passenger.live.headingTo', { address: getStopLabel(trip.dropoff) }),
   };
   useAnnouncement(title);
+  useEffect(
+    () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    [status],
+  );
   usePassengerPositionFallback(trip);
+
   return (
     <MapScreen
       focusPoints={useLegFocusPoints(trip)}
@@ -92,16 +61,15 @@ export function LiveView({
       }
       mapContent={<LiveTripLayers trip={trip} />}
       footer={
-        status !== 'in_progress' && (
-          <Button
-            label={t('trips.cancelTrip')}
-            variant="dangerLink"
-            requiresConnection
-            onPress={() =>
-              status === 'arrived' ? setIsConfirmingCancel(true) : cancelOwnTrip(trip.id)
-            }
-          />
-        )
+        <>
+          <View className="flex-row">
+            <CallButton trip={trip} showsLabel />
+            <ChatButton trip={trip} showsLabel />
+            <ShareButton trip={trip} showsLabel />
+            <ReportButton trip={trip} showsLabel />
+          </View>
+          {status !== 'in_progress' && <CancelTripButton trip={trip} />}
+        </>
       }
     >
       <View className="flex-row items-center gap-3">
@@ -115,31 +83,26 @@ export function LiveView({
       </View>
       <LocationDelayBanner />
       <StuckTripBanner trip={trip} />
-      {trip.counterpart && trip.vehicle && (
-        <Card>
-          <PersonRow
-            person={trip.counterpart}
-            detail={formatVehicle(trip.vehicle)}
-            trailing={<Plate plate={trip.vehicle.plate} />}
+      <RowGroup>
+        {driver && vehicle && (
+          <View className="py-3">
+            <PersonRow
+              person={driver}
+              detail={formatVehicle(vehicle)}
+              trailing={<Plate plate={vehicle.plate} />}
+            />
+          </View>
+        )}
+        {startPin !== null && <StartPinRow trip={trip} startPin={startPin} />}
+        {status === 'in_progress' && (
+          <ListRow
+            title={t('passenger.live.changeDestination')}
+            subtitle={`${t('passenger.estimate.fare')}: ${formatPesos(trip.fareEstimateMxn)}`}
+            requiresConnection
+            onPress={() => navigation.navigate('Search', { target: 'newDestination' })}
           />
-        </Card>
-      )}
-      <View className="flex-row">
-        <CallButton trip={trip} showsLabel />
-        <ChatButton trip={trip} showsLabel />
-        <ShareButton trip={trip} showsLabel />
-        <ReportButton trip={trip} showsLabel />
-      </View>
-      {isConfirmingCancel && status === 'arrived' && (
-        <ConfirmSheet
-          title={t('passenger.live.cancelTitle')}
-          message={t('passenger.live.cancelMessage', { name })}
-          confirmLabel={t('trips.cancelTrip')}
-          dismissLabel={t('trips.keepTrip')}
-          onConfirm={() => cancelOwnTrip(trip.id)}
-          onClose={() => setIsConfirmingCancel(false)}
-        />
-      )}
+        )}
+      </RowGroup>
     </MapScreen>
   );
 }

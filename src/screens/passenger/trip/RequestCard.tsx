@@ -17,7 +17,7 @@ export function RequestCard({ trip }: { trip: Trip }): ReactElement {
         {trip.womenOnly ? (
           <WomenOnlyBadge />
         ) : (
-          <Text variant="label">{t('passenger.estimatedFare')}</Text>
+          <Text variant="label">{t('passenger.estimate.fare')}</Text>
         )}
         <Text variant="figureMedium">{formatPesos(trip.fareEstimateMxn)}</Text>
       </View>

@@ -11,8 +11,11 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { applyTrip, dismissTrip } from '../../../store/trip';
 import { RequestCard } from './RequestCard';
 
-function getMessageKey({ status }: Trip): 'noDriver' | 'driverCancelled' | 'cancelled' {
-  if (status === 'no_driver') return 'noDriver';
+function getMessageKey({
+  status,
+  womenOnly,
+}: Trip): 'noDriver' | 'noWomanDriver' | 'driverCancelled' | 'cancelled' {
+  if (status === 'no_driver') return womenOnly ? 'noWomanDriver' : 'noDriver';
   return status === 'cancelled_driver' ? 'driverCancelled' : 'cancelled';
 }
 
@@ -30,7 +33,7 @@ export function UnservedView({ trip }: { trip: Trip }): ReactElement {
       footer={
         <>
           <Button
-            label={t('common.retry')}
+            label={t(trip.status === 'no_driver' ? 'common.retry' : 'passenger.requestAgain')}
             requiresConnection
             onPress={async () => applyTrip(await rebookTrip(trip.id, { requestKey }))}
           />
