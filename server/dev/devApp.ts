@@ -12,6 +12,7 @@ import { createDatabaseIfMissing } from './databases.js';
 import { createLogSenders, type LogSenders } from './logSenders.js';
 import { ensureRoadData } from './roadData.js';
 import { devRoutes } from './routes/index.js';
+import { devPushSender } from './routes/push.js';
 import { DEV_ENVIRONMENT } from './settings.js';
 
 /** Prepares the database and roads, and returns the app with stand-in senders and the dev routes. */
@@ -24,6 +25,7 @@ export async function createDevApp(clock: Clock): Promise<App & { senders: LogSe
     logger,
     smsSender: senders,
     mailSender: senders,
+    pushSender: devPushSender,
   };
   await createDatabaseIfMissing(settings.DATABASE_URL);
   await migrateDatabase(dependencies.database);

@@ -1,6 +1,10 @@
 import { apiClient } from './client';
 import type { RequestBody, ResponseBody } from './types';
 
+export async function checkEligibility(): Promise<ResponseBody<'checkEligibility'>> {
+  return (await apiClient.get('/driver/eligibility')).data;
+}
+
 export async function setOnline(
   body: RequestBody<'setOnline'>,
 ): Promise<ResponseBody<'setOnline'>> {

@@ -10,7 +10,11 @@ import {
 import { TripSchema } from '../schemas/trips.js';
 import { getAccount } from '../services/accounts/account.js';
 import { acceptOffer, declineOffer } from '../services/dispatch/offerResponses.js';
-import { setDriverOffline, setDriverOnline } from '../services/drivers/availability.js';
+import {
+  assertDriverIsEligible,
+  setDriverOffline,
+  setDriverOnline,
+} from '../services/drivers/availability.js';
 import { updateDriverPreferences } from '../services/drivers/preferences.js';
 import { applyDriverTransition } from '../services/trips/driverTransitions.js';
 import { recordPayment } from '../services/trips/payment.js';
@@ -18,6 +22,21 @@ import { loadTripView } from '../services/trips/serializers.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from './definitions.js';
 
 export const drivingRoutes = createRouter();
+
+drivingRoutes.openapi(
+  createRoute({
+    operationId: 'checkEligibility',
+    method: 'get',
+    path: '/driver/eligibility',
+    summary: 'Get the refusal that going online would get, without going online',
+    ...requireRoles(['driver']),
+    responses: defineJsonResponses(EmptySchema),
+  }),
+  async (c) => {
+    await assertDriverIsEligible(c.var.context, c.var.user.id);
+    return c.json({}, 200);
+  },
+);
 
 drivingRoutes.openapi(
   createRoute({

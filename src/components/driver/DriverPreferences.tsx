@@ -5,6 +5,7 @@ import { updateDriverPreferences } from '../../api/driving';
 import type { RequestBody } from '../../api/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { NAVIGATION_APPS } from '../../services/navigationApps';
 import { useIsConnected } from '../../store/connection';
 import { setAccount } from '../../store/session';
 import { RowGroup } from '../ui/Card';
@@ -12,8 +13,6 @@ import { ChoiceChips } from '../ui/Choices';
 import { ListRow } from '../ui/Rows';
 import { Switch } from '../ui/Switch';
 import { Text } from '../ui/Text';
-
-const NAVIGATION_APPS = ['google_maps', 'waze'] as const;
 
 async function savePreferences(changes: RequestBody<'updateDriverPreferences'>): Promise<void> {
   setAccount(await updateDriverPreferences(changes));

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { hasErrorCode } from '../../api/ApiError';
 import { acceptOffer, declineOffer } from '../../api/driving';
 import type { Offer } from '../../api/types';
-import { CarMarker } from '../../components/map/CarMarker';
+import { OwnCarMarker } from '../../components/driver/OwnCarMarker';
 import { MapScreen } from '../../components/map/MapScreen';
 import { RouteSummary } from '../../components/trip/RouteSummary';
 import { WomenOnlyBadge } from '../../components/trip/TripBadges';
@@ -11,9 +12,11 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { INPUT_DELAY_MS, useHasElapsed } from '../../hooks/useHasElapsed';
 import { useServices } from '../../services/AppServices';
-import { useDrivingStore } from '../../store/driving';
-import { closeOffer, useOfferStore } from '../../store/offer';
+import { closeOffer } from '../../store/offer';
+import { clearRejection } from '../../store/queue/rejections';
+import { useTrackingStore } from '../../store/tracking';
 import { applyTrip } from '../../store/trip';
 import { formatDistance, formatDuration, formatPesos, joinParts } from '../../utils/format';
 import { offsetCoordinates } from '../../utils/geometry';
@@ -34,16 +37,25 @@ function OfferLeg({ summary, area }: { summary: string; area: string | null }): 
 function OfferView({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
-  const [fix] = useState(() => useDrivingStore.getState().fix);
+  const [fix] = useState(() => useTrackingStore.getState().fix);
+  // The offer appears unannounced, under a finger that may be aiming at the previous screen.
+  const acceptsInput = useHasElapsed(INPUT_DELAY_MS);
   const { center, radiusMeters } = offer.pickupZone;
   const zoneCorners = [-radiusMeters, radiusMeters].map((meters) =>
     offsetCoordinates(center, meters, meters),
   );
   useAnnouncement(`${t('driver.offer.title')}: ${formatPesos(offer.fareEstimateMxn)}`);
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function acceptTrip(): Promise<void> {
-    applyTrip(await acceptOffer(offer.id));
+    try {
+      applyTrip(await acceptOffer(offer.id));
+    } catch (error) {
+      if (hasErrorCode(error, 'offer_unavailable')) closeOffer(offer.id);
+      throw error;
+    }
     closeOffer(offer.id);
+    clearRejection();
   }
 
   async function declineTrip(): Promise<void> {
@@ -57,7 +69,7 @@ function OfferView({ offer }: { offer: Offer }): ReactElement {
       mapContent={
         <>
           <map.Circle center={center} radiusMeters={radiusMeters} />
-          {fix && <CarMarker location={fix.location} heading={fix.heading} />}
+          <OwnCarMarker />
         </>
       }
       footer={
@@ -66,6 +78,7 @@ function OfferView({ offer }: { offer: Offer }): ReactElement {
             label={t('driver.offer.decline')}
             variant="secondary"
             requiresConnection
+            disabled={!acceptsInput}
             onPress={declineTrip}
           />
           <Button
@@ -73,6 +86,7 @@ function OfferView({ offer }: { offer: Offer }): ReactElement {
             isLarge
             className="flex-1"
             requiresConnection
+            disabled={!acceptsInput}
             onPress={acceptTrip}
           />
         </View>
@@ -119,13 +133,10 @@ function OfferView({ offer }: { offer: Offer }): ReactElement {
 }
 
 /** Covers whichever screen the driver is on while an offer is pending. */
-export function OfferOverlay(): ReactElement | null {
-  const offer = useOfferStore((state) => state.offer);
+export function OfferOverlay({ offer }: { offer: Offer }): ReactElement {
   return (
-    offer && (
-      <View accessibilityViewIsModal className="absolute inset-0">
-        <OfferView key={offer.id} offer={offer} />
-      </View>
-    )
+    <View accessibilityViewIsModal className="absolute inset-0">
+      <OfferView key={offer.id} offer={offer} />
+    </View>
   );
 }

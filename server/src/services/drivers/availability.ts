@@ -4,26 +4,38 @@ import type { OfflineReason } from '../../database/models/DriverProfile.js';
 import { ForbiddenError } from '../../errors/AppError.js';
 import { publishChange } from '../../realtime/invalidation.js';
 
-export async function setDriverOnline(context: Context, driverId: string): Promise<void> {
-  const { database, clock } = context;
-  await database.runTransaction(async (transaction) => {
-    const profile = await database.DriverProfile.findByPk(driverId, { lock: true, transaction });
-    if (profile?.applicationStatus !== 'approved') {
-      throw new ForbiddenError(
-        'application_not_approved',
-        `applicationStatus is ${profile?.applicationStatus ?? 'missing'}`,
-      );
-    }
-    const subscription = await database.Subscription.findOne({ where: { driverId }, transaction });
-    if (!subscription?.usableUntil || subscription.usableUntil <= clock.now()) {
-      throw new ForbiddenError(
-        'subscription_inactive',
-        `Subscription is not usable; status is ${subscription?.status ?? 'none'}`,
-      );
-    }
-    await profile.update(
+/** Rejects unless the driver is approved and has a usable subscription. */
+export async function assertDriverIsEligible(
+  { database, clock }: Context,
+  driverId: string,
+  transaction?: Transaction,
+): Promise<void> {
+  const profile = await database.DriverProfile.findByPk(driverId, {
+    lock: transaction !== undefined,
+    transaction,
+  });
+  if (profile?.applicationStatus !== 'approved') {
+    throw new ForbiddenError(
+      'application_not_approved',
+      `applicationStatus is ${profile?.applicationStatus ?? 'missing'}`,
+    );
+  }
+  const subscription = await database.Subscription.findOne({ where: { driverId }, transaction });
+  if (!subscription?.usableUntil || subscription.usableUntil <= clock.now()) {
+    throw new ForbiddenError(
+      'subscription_inactive',
+      `Subscription is not usable; status is ${subscription?.status ?? 'none'}`,
+    );
+  }
+}
+
+export function setDriverOnline(context: Context, driverId: string): Promise<void> {
+  const { database } = context;
+  return database.runTransaction(async (transaction) => {
+    await assertDriverIsEligible(context, driverId, transaction);
+    await database.DriverProfile.update(
       { online: true, offlineReason: null, missedOfferCount: 0 },
-      { transaction },
+      { where: { userId: driverId }, transaction },
     );
     publishChange(context, driverId, 'account', transaction);
   });

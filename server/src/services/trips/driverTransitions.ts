@@ -92,14 +92,14 @@ async function isNewTransition(
 /** The passenger cancelled while the driver was offline, yet the driver started the trip. */
 async function reportStartAfterCancellation(
   context: Context,
-  trip: Trip,
   driverId: string,
+  tripId: string,
 ): Promise<void> {
   await context.database.runTransaction((transaction) =>
     openReport(
       context,
       {
-        tripId: trip.id,
+        tripId,
         reporterId: driverId,
         source: 'started_after_cancellation',
         category: 'fare',
@@ -110,7 +110,7 @@ async function reportStartAfterCancellation(
   );
 }
 
-export async function applyDriverTransition(
+async function applyTransitionOnce(
   context: Context,
   driverId: string,
   tripId: string,
@@ -119,9 +119,6 @@ export async function applyDriverTransition(
   const now = context.clock.now();
   const { status, sequence } = transition;
   const trip = await getOwnTrip(context, driverId, tripId);
-  if (trip.status === 'cancelled_passenger' && status === 'in_progress') {
-    await reportStartAfterCancellation(context, trip, driverId);
-  }
   if (!(await isNewTransition(context, trip, transition))) return getTrip(context, tripId);
 
   const previousTransitionAt =
@@ -145,4 +142,22 @@ export async function applyDriverTransition(
     }
     return lockedTrip;
   });
+}
+
+/** Applies a driver's transition at the time it happened. A repeat returns the trip unchanged. */
+export async function applyDriverTransition(
+  context: Context,
+  driverId: string,
+  tripId: string,
+  transition: DriverTransition,
+): Promise<Trip> {
+  try {
+    return await applyTransitionOnce(context, driverId, tripId, transition);
+  } catch (error) {
+    const isCancelled =
+      error instanceof ConflictError && error.details.currentStatus === 'cancelled_passenger';
+    if (isCancelled && transition.status === 'in_progress')
+      await reportStartAfterCancellation(context, driverId, tripId);
+    throw error;
+  }
 }
