@@ -6,6 +6,7 @@ import '../../src/backgroundTasks';
 import { API_URL } from '../../src/config/environment';
 import { productionServices } from '../../src/productionServices';
 import type { AppServices } from '../../src/services/AppServices';
+import { DevMenu } from '../components/DevMenu';
 import { FakePushService } from '../FakePushService';
 import { FakeSubscriptionService } from '../FakeSubscriptionService';
 
@@ -21,4 +22,8 @@ const services: AppServices = {
   push: FakePushService,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <App services={services}>
+    <DevMenu />
+  </App>
+));

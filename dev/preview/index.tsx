@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { apiClient } from '../../src/api/client';
 import { App } from '../../src/App';
 import type { AppServices } from '../../src/services/AppServices';
+import { DevMenu } from '../components/DevMenu';
 import { FakeLocationService, useFakeLocationStore } from '../FakeLocationService';
 import { FakeNotificationService } from '../FakeNotificationService';
 import { FakePushService } from '../FakePushService';
@@ -17,6 +18,7 @@ declare global {
   interface Window {
     previewOptions?: {
       apiUrl: string;
+      hidesDevMenu: boolean;
       location?: Partial<ReturnType<typeof useFakeLocationStore.getState>>;
     };
     fakeLocationStore: typeof useFakeLocationStore;
@@ -39,4 +41,4 @@ const services: AppServices = {
   fileSharing: downloadFileSharingService,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services}>{!options?.hidesDevMenu && <DevMenu />}</App>);

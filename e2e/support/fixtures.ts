@@ -68,6 +68,7 @@ export const test = base.extend<
       );
       await context.addInitScript((options) => (window.previewOptions = options), {
         apiUrl: server.url,
+        hidesDevMenu: true,
         location,
       });
       const page = await context.newPage();

@@ -43,3 +43,23 @@ export function getBounds(points: Coordinates[], minSpanMeters: number): Bounds 
   const [west, east] = getRange(points.map((point) => point.lng));
   return { southWest: { lat: south, lng: west }, northEast: { lat: north, lng: east } };
 }
+
+/** Returns the last `remainingMeters` of `path`. */
+export function getRemainingPath(path: Coordinates[], remainingMeters: number): Coordinates[] {
+  const reversedPath: Coordinates[] = [];
+  for (const point of [...path].reverse()) {
+    const next = reversedPath.at(-1) ?? point;
+    const segmentMeters = getDistanceMeters(point, next);
+    if (segmentMeters > remainingMeters) {
+      const fraction = remainingMeters / segmentMeters;
+      reversedPath.push({
+        lat: next.lat + (point.lat - next.lat) * fraction,
+        lng: next.lng + (point.lng - next.lng) * fraction,
+      });
+      break;
+    }
+    remainingMeters -= segmentMeters;
+    reversedPath.push(point);
+  }
+  return reversedPath.reverse();
+}
