@@ -44,7 +44,7 @@ test('a passenger and a driver ride from sign-in to cash collected', async ({
   await registerPassenger(passenger, server);
 
   await pressButton(passenger, 'Where to?');
-  await passenger.getByLabel('Destination').fill('bellas artes');
+  await passenger.getByRole('textbox', { name: 'Destination' }).fill('bellas artes');
   await pressButton(passenger, /^Palacio de Bellas Artes/);
   await pressButton(passenger, 'Request');
   await pressButton(driver, 'Accept');

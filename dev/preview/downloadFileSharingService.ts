@@ -6,4 +6,6 @@ export const downloadFileSharingService: FileSharingService = {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  // A download leaves no copy in the page.
+  deleteCachedFiles: () => undefined,
 };

@@ -93,3 +93,19 @@ export function setLocation(
 ) {
   return page.evaluate((state) => window.fakeLocationStore.setState(state), { location, heading });
 }
+
+/** Answers requests to `pathname` with the server's error body. */
+export function failRoute(page: Page, pathname: string, status = 500, code = 'internal_error') {
+  return page.route(
+    (url) => url.pathname === pathname,
+    (route) => route.fulfill({ status, json: { code, message: code, details: {} } }),
+  );
+}
+
+/** Leaves requests to `pathname` unanswered. */
+export function holdRoute(page: Page, pathname: string) {
+  return page.route(
+    (url) => url.pathname === pathname,
+    () => undefined,
+  );
+}

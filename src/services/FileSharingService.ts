@@ -8,4 +8,6 @@ export interface TextFile {
 export interface FileSharingService {
   /** Opens the system share sheet with `file`. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the shared files and picked images that are in the app's cache. */
+  deleteCachedFiles(): void;
 }

@@ -32,6 +32,7 @@ export function buildPassenger(overrides = {}): Account {
     status: 'active',
     suspensionReason: null,
     startPinEnabled: false,
+    genderLocked: false,
     driver: null,
     ...overrides,
   };

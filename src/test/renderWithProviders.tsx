@@ -36,7 +36,7 @@ export async function renderWithProviders(
         notifications: FakeNotificationService,
         push: FakePushService,
         subscription: FakeSubscriptionService,
-        fileSharing: { shareFile: jest.fn() },
+        fileSharing: { shareFile: jest.fn(), deleteCachedFiles: jest.fn() },
         ...services,
       }}
     >

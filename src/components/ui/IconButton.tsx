@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { FLOATING_SHADOW, useColors } from '../../themes/theme';
+import { joinParts } from '../../utils/format';
 import { usePressAction, type ActionProps } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,8 @@ interface IconButtonProps extends ActionProps {
   /** Shows `label` under the icon. Without it, only screen readers get the label. */
   showsLabel?: boolean;
   badgeCount?: number;
+  /** What screen readers say for the badge. */
+  badgeLabel?: string;
 }
 
 export function IconButton({
@@ -26,6 +29,7 @@ export function IconButton({
   variant = 'surface',
   showsLabel,
   badgeCount = 0,
+  badgeLabel,
   ...action
 }: IconButtonProps): ReactElement {
   const colors = useColors();
@@ -34,6 +38,7 @@ export function IconButton({
   return (
     <Pressable
       {...pressableProps}
+      aria-label={joinParts(action.label, badgeLabel)}
       className={`items-center gap-1.5 active:opacity-60 ${showsLabel ? 'flex-1' : ''} ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
