@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { CallHandledEventSchema, CallMessageSchema, CallRefusedEventSchema } from './calls.js';
 import { TimestampSchema } from './common.js';
 import { DriverPositionSchema, OfferSchema, TripSchema } from './trips.js';
 
@@ -29,6 +30,9 @@ export const ServerEventSchema = z
     z.object({ type: z.literal('offer.created'), offer: OfferSchema }),
     z.object({ type: z.literal('offer.closed'), offerId: z.uuid() }),
     z.object({ type: z.literal('resource.changed'), resource: ResourceSchema }),
+    CallMessageSchema,
+    CallRefusedEventSchema,
+    CallHandledEventSchema,
     z
       .object({ type: z.literal('session.ended'), sessionId: z.string().nullable() })
       .describe("Closes that session's sockets with code 4401, or all of the user's when null."),
@@ -39,6 +43,7 @@ export const ClientMessageSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
     z.object({ type: z.literal('heartbeat') }),
+    CallMessageSchema,
   ])
   .openapi('ClientMessage');
 

@@ -1,1 +1,1 @@
-export const CONTACT_ERROR_CODES = [] as const;
+export const CONTACT_ERROR_CODES = ['relay_not_configured', 'chat_limit_reached'] as const;

@@ -1,0 +1,3 @@
+export const sql = `
+ALTER TABLE chat_messages ADD COLUMN sequence bigint GENERATED ALWAYS AS IDENTITY;
+`;
