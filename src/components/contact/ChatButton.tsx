@@ -1,6 +1,28 @@
-import type { Trip } from '../../api/types';
+import { useNavigation } from '@react-navigation/native';
+import { MessageCircle } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Trip } from '../../api/types';
+import { useChatUpdates } from '../../hooks/useChatUpdates';
+import { IconButton } from '../ui/IconButton';
 
-export function ChatButton(_props: { trip: Trip; showsLabel?: boolean }): ReactElement | null {
-  return null;
+export function ChatButton({
+  trip,
+  showsLabel,
+}: {
+  trip: Trip;
+  showsLabel?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unreadCount = useChatUpdates(trip);
+  return (
+    <IconButton
+      icon={MessageCircle}
+      label={t('contact.chat.open')}
+      showsLabel={showsLabel}
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Chat')}
+    />
+  );
 }
