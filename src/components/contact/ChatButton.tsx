@@ -22,6 +22,7 @@ export function ChatButton({
       label={t('contact.chat.open')}
       showsLabel={showsLabel}
       badgeCount={unreadCount}
+      badgeLabel={unreadCount > 0 ? t('contact.chat.unread', { count: unreadCount }) : undefined}
       onPress={() => navigation.navigate('Chat')}
     />
   );

@@ -151,7 +151,7 @@ test('shows the unread count and a preview on the live screen', async () => {
   await receiveMessage('Ya llegué');
 
   expect(await screen.findByText('Mariana: Ya llegué')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Message/ })).toHaveTextContent(/2/);
+  expect(screen.getByRole('button', { name: 'Message · 2 unread' })).toHaveTextContent(/2/);
 });
 
 test('posts a notification for a message received in the background', async () => {
