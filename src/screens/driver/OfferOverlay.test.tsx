@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { synchronizeClock } from '../../store/connection';
 import { applyOffer } from '../../store/offer';
@@ -67,7 +67,7 @@ test.each([-3600, 3600])(
 test('vibrates through the last seconds and closes at zero', async () => {
   await renderOffer(() => ({ expiresAt: getTimestamp(2) }));
 
-  await waitFor(() => expect(screen.queryByRole('timer')).toBeNull(), { timeout: 10_000 });
+  await waitForElementToBeRemoved(() => screen.queryByRole('timer'), { timeout: 10_000 });
 
   expect(Haptics.impactAsync).toHaveBeenCalled();
 });
