@@ -146,9 +146,9 @@ test('drops, duplicates, lost responses and restarts end with both sides agreein
     fc.array(eventArbitrary, { minLength: 5, maxLength: 30, size: 'max' }),
     fc.array(faultArbitrary, { maxLength: 25, size: 'max' }),
     async (events, faults) => {
+      await server.api('POST', '/dev/reset');
       const ride = await createAcceptedRide(server);
       const tripPath = `/trips/${ride.trip.id}`;
-      await ride.driver.api('PUT', '/driver/online', { online: false });
       const network = createFaultyNetwork(server.url, ride.driver.token, [...faults]);
       const phone = await createPhone(ride, network.api);
       let isCancelled = false;
