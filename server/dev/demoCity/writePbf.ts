@@ -9,7 +9,11 @@ export interface OsmData {
   /** In ascending order of id. */
   nodes: (Coordinates & { id: number; tags: OsmTags })[];
   ways: { id: number; nodeIds: number[]; tags: OsmTags }[];
+  relations?: { id: number; outerWayIds: number[]; tags: OsmTags }[];
 }
+
+const BLOCK_ELEMENT_COUNT = 8000;
+const WAY_MEMBER_TYPE = 1;
 
 // Field numbers follow OpenStreetMap's fileformat.proto and osmformat.proto.
 
@@ -37,7 +41,11 @@ function encodeFileBlock(type: string, content: Uint8Array): Buffer {
   return Buffer.concat([headerLength, header, blob]);
 }
 
-function encodePrimitiveBlock({ nodes, ways }: OsmData): Uint8Array {
+function encodePrimitiveBlock({
+  nodes = [],
+  ways = [],
+  relations = [],
+}: Partial<OsmData>): Uint8Array {
   const stringIndexes = new Map([['', 0]]);
   function getStringIndex(text: string): number {
     const index = stringIndexes.get(text) ?? stringIndexes.size;
@@ -54,11 +62,29 @@ function encodePrimitiveBlock({ nodes, ways }: OsmData): Uint8Array {
       nodes.flatMap((node) => [...Object.entries(node.tags).flat().map(getStringIndex), 0]),
     );
   });
+  function writeIdAndTags(writer: PbfWriter, id: number, tags: OsmTags): void {
+    writer.writeVarintField(1, id);
+    writer.writePackedVarint(2, Object.keys(tags).map(getStringIndex));
+    writer.writePackedVarint(3, Object.values(tags).map(getStringIndex));
+  }
+
+  const encodedRelations = relations.map(({ id, outerWayIds, tags }) =>
+    encodeMessage((writer) => {
+      writeIdAndTags(writer, id, tags);
+      writer.writePackedVarint(
+        8,
+        outerWayIds.map(() => getStringIndex('outer')),
+      );
+      writer.writePackedSVarint(9, encodeDeltas(outerWayIds));
+      writer.writePackedVarint(
+        10,
+        outerWayIds.map(() => WAY_MEMBER_TYPE),
+      );
+    }),
+  );
   const encodedWays = ways.map((way) =>
     encodeMessage((writer) => {
-      writer.writeVarintField(1, way.id);
-      writer.writePackedVarint(2, Object.keys(way.tags).map(getStringIndex));
-      writer.writePackedVarint(3, Object.values(way.tags).map(getStringIndex));
+      writeIdAndTags(writer, way.id, way.tags);
       writer.writePackedSVarint(8, encodeDeltas(way.nodeIds));
     }),
   );
@@ -71,13 +97,24 @@ function encodePrimitiveBlock({ nodes, ways }: OsmData): Uint8Array {
     );
     writer.writeBytesField(
       2,
-      encodeMessage((group) => group.writeBytesField(2, denseNodes)),
-    );
-    writer.writeBytesField(
-      2,
-      encodeMessage((group) => encodedWays.forEach((way) => group.writeBytesField(3, way))),
+      encodeMessage((group) => {
+        if (nodes.length > 0) group.writeBytesField(2, denseNodes);
+        encodedWays.forEach((way) => group.writeBytesField(3, way));
+        encodedRelations.forEach((relation) => group.writeBytesField(4, relation));
+      }),
     );
   });
+}
+
+/** Each block holds elements of one type. */
+function* encodeDataBlocks(data: OsmData): Generator<Buffer> {
+  for (const type of ['nodes', 'ways', 'relations'] as const) {
+    const elements = data[type] ?? [];
+    for (let start = 0; start < elements.length; start += BLOCK_ELEMENT_COUNT) {
+      const block = { [type]: elements.slice(start, start + BLOCK_ELEMENT_COUNT) };
+      yield encodeFileBlock('OSMData', encodePrimitiveBlock(block));
+    }
+  }
 }
 
 export async function writePbf(outputFile: string, data: OsmData): Promise<void> {
@@ -85,8 +122,5 @@ export async function writePbf(outputFile: string, data: OsmData): Promise<void>
     writer.writeStringField(4, 'OsmSchema-V0.6');
     writer.writeStringField(4, 'DenseNodes');
   });
-  await writeFile(outputFile, [
-    encodeFileBlock('OSMHeader', header),
-    encodeFileBlock('OSMData', encodePrimitiveBlock(data)),
-  ]);
+  await writeFile(outputFile, [encodeFileBlock('OSMHeader', header), ...encodeDataBlocks(data)]);
 }

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { migrateDatabase } from '../database/migrate.js';
 import { createDependencies } from '../dependencies.js';
 import { importRoads } from '../geo/import/importRoads.js';
@@ -10,7 +11,8 @@ runCommand(async () => {
   await migrateDatabase(database);
   await importRoads({
     database,
-    pbfFile,
+    // npm runs scripts in the package's directory; INIT_CWD is where the command was typed.
+    pbfFile: resolve(process.env.INIT_CWD ?? '.', pbfFile),
     roadDataDirectory: settings.ROAD_DATA_DIRECTORY,
     reportProgress: console.log,
   });

@@ -1,12 +1,12 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
+import { mkdir } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import type { Database } from '../../database/database.js';
-import { createValhallaConfig } from '../valhalla.js';
-import { readExtract } from './readExtract.js';
+import { buildAddressIndex } from './addressIndex.js';
+import { stageFeatures } from './features.js';
+import { checkExtract } from './readExtract.js';
+import { activateVersion, createStagingSchema, dropStagingSchema } from './staging.js';
+import { buildTiles, deleteUnusedTiles } from './tiles.js';
 
 interface ImportOptions {
   database: Database;
@@ -15,55 +15,48 @@ interface ImportOptions {
   reportProgress(message: string): void;
 }
 
-async function buildTiles(pbfFile: string, tileDirectory: string): Promise<void> {
-  const packageDirectory = dirname(
-    createRequire(import.meta.url).resolve('@valhallajs/valhallajs'),
-  );
-  const executable = join(packageDirectory, process.platform, process.arch, 'valhalla_build_tiles');
-  const configFile = join(tileDirectory, 'config.json');
-  await mkdir(tileDirectory, { recursive: true });
-  await writeFile(configFile, createValhallaConfig(tileDirectory));
-  await promisify(execFile)(executable, ['-c', configFile, pbfFile]);
+/** Runs `operation` unless another import is running. PostgreSQL frees the lock if this process dies. */
+function withImportLock(database: Database, operation: () => Promise<void>): Promise<void> {
+  return database.sequelize.transaction(async (transaction) => {
+    const [lock] = await database.query<{ isAcquired: boolean }>(
+      `SELECT pg_try_advisory_xact_lock(hashtextextended('road import', 0)) AS "isAcquired",
+              set_config('idle_in_transaction_session_timeout', '0', true)`,
+      {},
+      transaction,
+    );
+    if (!lock?.isAcquired) throw new Error('Another road import is running on this database');
+    await operation();
+  });
 }
 
-/** Builds routing tiles and the address index from `pbfFile`, then activates both. */
-export async function importRoads({
-  database,
-  pbfFile,
-  roadDataDirectory,
-  reportProgress,
-}: ImportOptions): Promise<void> {
+async function importVersion(options: ImportOptions): Promise<void> {
+  const { database, pbfFile, roadDataDirectory, reportProgress } = options;
   const versionId = randomUUID();
-  reportProgress('Reading the extract');
-  const { segments, addresses } = await readExtract(pbfFile);
+  await createStagingSchema(database);
+  reportProgress(`Reading ${pbfFile}`);
+  await stageFeatures(database, pbfFile, (percent) => reportProgress(`Read ${percent}%`));
+  await buildAddressIndex(database, reportProgress);
   reportProgress('Building routing tiles');
-  await buildTiles(pbfFile, join(roadDataDirectory, versionId));
-  reportProgress(`Indexing ${addresses.length} addresses`);
-  await database.runTransaction(async (transaction) => {
-    await database.sequelize.query('TRUNCATE road_versions, road_segments, addresses', {
-      transaction,
-    });
-    await database.query(
-      'INSERT INTO road_versions VALUES ($versionId, now())',
-      { versionId },
-      transaction,
-    );
-    await database.query(
-      `INSERT INTO road_segments SELECT name, "roadClass", geometry, box(polygon(pclose(geometry)))
-       FROM json_to_recordset($rows) AS row(name text, "roadClass" text, geometry path)`,
-      { rows: JSON.stringify(segments) },
-      transaction,
-    );
-    await database.query(
-      `INSERT INTO addresses SELECT kind, name, NULL, point(lng, lat), to_tsvector('simple', unaccent(name))
-       FROM json_to_recordset($rows) AS row(kind text, name text, lat float8, lng float8)`,
-      { rows: JSON.stringify(addresses) },
-      transaction,
-    );
-    await database.sequelize.query(
-      `UPDATE addresses SET area = (SELECT name FROM addresses areas WHERE kind = 'area'
-         ORDER BY areas.location <-> addresses.location LIMIT 1) WHERE kind <> 'area'`,
-      { transaction },
-    );
+  await buildTiles(resolve(pbfFile), join(roadDataDirectory, versionId));
+  await activateVersion(database, versionId);
+  reportProgress(`Road data version ${versionId} is serving`);
+}
+
+/**
+ * Builds routing tiles and the address index from `pbfFile`, then activates both together. Until
+ * then the current data keeps serving, whether the import fails or is killed.
+ */
+export async function importRoads(options: ImportOptions): Promise<void> {
+  const { database, pbfFile, roadDataDirectory } = options;
+  await checkExtract(pbfFile);
+  await mkdir(roadDataDirectory, { recursive: true });
+  await withImportLock(database, async () => {
+    await deleteUnusedTiles(database, roadDataDirectory);
+    try {
+      await importVersion(options);
+    } finally {
+      await dropStagingSchema(database);
+      await deleteUnusedTiles(database, roadDataDirectory);
+    }
   });
 }

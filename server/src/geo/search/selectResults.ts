@@ -1,0 +1,49 @@
+import { getDistanceMeters } from '../coordinates.js';
+import type { ScoredPlace } from './scoring.js';
+import { getTermWeight } from './terms.js';
+
+const MAX_RESULT_COUNT = 8;
+/** Results that trail the best one by more than this are noise. */
+const MAX_SCORE_GAP = 0.5;
+
+/** Within this distance, results of one kind with the same proper words are the same place. */
+const DUPLICATE_RADIUS_METERS: Record<ScoredPlace['kind'], number> = {
+  address: 700,
+  street: 700,
+  area: 1000,
+  intersection: 200,
+  landmark: 250,
+};
+const SAME_CORNER_METERS = 60;
+
+function getProperTerms({ terms }: ScoredPlace): string {
+  return terms
+    .filter((term) => getTermWeight(term) === 1)
+    .sort()
+    .join(' ');
+}
+
+function isOnStreet({ kind }: ScoredPlace): boolean {
+  return kind === 'street' || kind === 'address';
+}
+
+function isDuplicate(first: ScoredPlace, second: ScoredPlace): boolean {
+  if (first.kind !== second.kind && !(isOnStreet(first) && isOnStreet(second))) return false;
+  const distanceMeters = getDistanceMeters(first.location, second.location);
+  if (first.kind === 'intersection' && distanceMeters <= SAME_CORNER_METERS) return true;
+  return (
+    distanceMeters <= DUPLICATE_RADIUS_METERS[first.kind] &&
+    (first.name === second.name || getProperTerms(first) === getProperTerms(second))
+  );
+}
+
+/** Returns the best of `places`, without near-duplicates. */
+export function selectResults(places: ScoredPlace[]): ScoredPlace[] {
+  const results: ScoredPlace[] = [];
+  for (const place of places.toSorted((first, second) => second.score - first.score)) {
+    const bestScore = results[0]?.score ?? place.score;
+    if (results.length === MAX_RESULT_COUNT || place.score < bestScore - MAX_SCORE_GAP) break;
+    if (!results.some((result) => isDuplicate(result, place))) results.push(place);
+  }
+  return results;
+}
