@@ -1,3 +1,16 @@
+import {
+  advanceSubscriptionStatuses,
+  setLapsedDriversOffline,
+} from '../services/subscriptions/lapses.js';
 import type { Job } from './scheduler.js';
 
-export const SUBSCRIPTION_JOBS: Job[] = [];
+const INTERVAL_MS = 5000;
+
+export const SUBSCRIPTION_JOBS: Job[] = [
+  {
+    name: 'advanceSubscriptionStatuses',
+    intervalMs: INTERVAL_MS,
+    run: advanceSubscriptionStatuses,
+  },
+  { name: 'setLapsedDriversOffline', intervalMs: INTERVAL_MS, run: setLapsedDriversOffline },
+];

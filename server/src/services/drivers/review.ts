@@ -17,5 +17,6 @@ export async function reopenApplicationReview(
   if (updatedCount === 0) return;
   await setDriverOffline(context, userId, 'under_review', transaction);
   publishChange(context, userId, 'account', transaction);
+  publishChange(context, userId, 'application', transaction);
   publishChange(context, ALL_AGENTS, 'support', transaction);
 }
