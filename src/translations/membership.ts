@@ -2,6 +2,177 @@ import { defineTranslations } from './defineTranslations';
 
 export const membership = defineTranslations({
   es: {
+    application: {
+      title: 'Tu solicitud',
+      approvedTitle: 'Auto y documentos',
+      introTitle: 'Cada peso de tus viajes es tuyo',
+      introMessage:
+        'Sin comisiones, con una suscripción al mes. Registrarte toma unos cinco minutos.',
+      checklist: 'Ten a la mano',
+      vehicleDetails: 'Datos y placas de tu auto',
+      submittedItems: 'Lo que enviaste',
+      photoSent: 'Foto enviada',
+      unsentChanges: 'Tienes cambios sin enviar.',
+      discard: 'Descartar',
+      discardTitle: '¿Descartar tus cambios?',
+      discardMessage:
+        'Se borran los datos y las fotos que no has enviado. Lo que ya enviaste queda igual.',
+      statuses: {
+        submitted: {
+          badge: 'Enviada',
+          title: 'Estamos revisando tus datos',
+          message: 'La respuesta aparecerá aquí. Podrás conducir en cuanto aprobemos tu solicitud.',
+        },
+        approved: {
+          badge: 'Aprobada',
+          title: 'Tus datos están en orden',
+          message: 'Si cambias de auto, actualiza también la tarjeta de circulación y la póliza.',
+        },
+        rejected: {
+          badge: 'Rechazada',
+          title: 'Hay algo que corregir',
+        },
+      },
+      actions: {
+        start: 'Empezar solicitud',
+        resume: 'Continuar solicitud',
+        submitted: 'Corregir un dato',
+        approved: 'Cambiar de auto',
+        rejected: 'Corregir y enviar de nuevo',
+      },
+    },
+    steps: {
+      ApplicationVehicle: {
+        title: 'Tu auto',
+        description: 'Con estos datos te reconocerán al llegar.',
+      },
+      ApplicationLicence: {
+        title: 'Tu licencia',
+        description: 'Debe estar vigente y a tu nombre.',
+      },
+      ApplicationDocuments: {
+        title: 'Tus documentos',
+        description: 'Completos, con buena luz y sin reflejos. Solo los ven tú y soporte.',
+      },
+      ApplicationReview: {
+        title: 'Revisa y envía',
+        description: 'Toca cualquier dato para corregirlo.',
+      },
+    },
+    form: {
+      progress: '{{number}} de {{total}}',
+      make: 'Marca',
+      model: 'Modelo',
+      color: 'Color',
+      plate: 'Placas',
+      licenceNo: 'Número de licencia',
+      examples: {
+        make: 'Ej. Nissan',
+        model: 'Ej. Versa',
+        color: 'Ej. Gris',
+      },
+      origins: {
+        camera: 'Tomar foto',
+        library: 'Galería',
+      },
+      uploading: 'Subiendo la foto…',
+      photoOf: 'Foto: {{title}}',
+      photoReady: 'Foto lista',
+      photoRequired: 'Falta la foto.',
+      cameraDenied: 'Permite usar la cámara o elige una foto de tu galería.',
+      reviewWarning: 'Si envías cambios, no podrás conectarte hasta que los aprobemos.',
+      submit: 'Enviar a revisión',
+    },
+    documents: {
+      licence: {
+        title: 'Licencia de conducir',
+        hint: 'Que se lean el número y la vigencia',
+      },
+      ine: {
+        title: 'INE',
+        hint: 'El frente, con tu foto',
+      },
+      registration: {
+        title: 'Tarjeta de circulación',
+        hint: 'Que se lean las placas',
+      },
+      insurance: {
+        title: 'Póliza de seguro',
+        hint: 'La carátula, con la vigencia',
+      },
+    },
+    subscription: {
+      title: 'Suscripción',
+      perMonth: 'al mes',
+      pitch: 'Un solo pago. Cada peso de tus viajes es tuyo.',
+      freePitch: 'Por ahora no cuesta nada. Cada peso de tus viajes es tuyo.',
+      statuses: {
+        none: 'Sin activar',
+        active: 'Activa',
+        past_due: 'Pago pendiente',
+        cancelled: 'Cancelada',
+        expired: 'Vencida',
+      },
+      rowTitles: {
+        none: 'Sin suscripción',
+        active: 'Suscripción activa',
+        past_due: 'Pago pendiente',
+        cancelled: 'Suscripción cancelada',
+        expired: 'Suscripción vencida',
+      },
+      benefits: {
+        fullFare: {
+          title: 'Sin comisiones',
+          description: 'Cobras la tarifa completa.',
+        },
+        anyHour: {
+          title: 'Viajes sin límite',
+          description: 'Conéctate a la hora que quieras.',
+        },
+        noContract: {
+          title: 'Sin plazo forzoso',
+          description: 'Cancela cuando quieras.',
+        },
+      },
+      subscribeToDrive: 'Suscríbete para conectarte',
+      nextPayment: 'Próximo pago: {{date}}',
+      driveUntil: 'Puedes conducir hasta el {{date}}, {{time}} h.',
+      expiredNotice: 'Tu suscripción venció. Paga un mes para volver a conectarte.',
+      nextRenewal: 'Próxima renovación',
+      endsOn: 'Termina el',
+      endedOn: 'Venció el',
+      lastPayment: 'Último pago',
+      earnedSince: 'Ganaste desde entonces',
+      subscribe: 'Suscribirme',
+      restore: 'Ya pagué',
+      manage: 'Administrar pago',
+      cancel: 'Cancelar suscripción',
+      cancelTitle: '¿Cancelar tu suscripción?',
+      cancelInGrace: 'Tu mes ya venció. Si cancelas, dejarás de recibir viajes ahora mismo.',
+      cancelConfirm: 'Sí, cancelar',
+      noPayment: 'Aún no vemos un pago nuevo.',
+      failed: 'El servicio de pagos no respondió. Inténtalo de nuevo.',
+      stale: 'No pudimos actualizar tu suscripción.',
+    },
+    payment: {
+      title: 'Cómo pagar',
+      reference: 'Referencia',
+      amount: 'Monto',
+      copy: 'Copiar referencia',
+      copied: 'Referencia copiada',
+      defaultInstructions: 'Pide a soporte los datos para pagar y menciona tu referencia.',
+      freeInstructions: 'No tienes que pagar. Da tu referencia a soporte para que active tu mes.',
+      activation:
+        'Tu mes se activa en cuanto soporte registre el pago. Si pagas antes, no pierdes días.',
+    },
+    agent: {
+      record: 'Registrar un pago',
+      confirmTitle: '¿Registrar el pago?',
+      confirmMessage:
+        'Confirma que recibiste {{amount}} con la referencia {{reference}}. Se suma un mes al instante y no se puede deshacer.',
+      confirm: 'Registrar pago',
+      recorded: 'Pago registrado',
+    },
     errors: {
       application_not_approved: 'Tu solicitud aún no está aprobada.',
       document_missing: 'Falta la foto de un documento.',
@@ -12,6 +183,177 @@ export const membership = defineTranslations({
     },
   },
   en: {
+    application: {
+      title: 'Your application',
+      approvedTitle: 'Car and documents',
+      introTitle: 'Every peso of your trips is yours',
+      introMessage: 'No commission, one monthly subscription. Applying takes about five minutes.',
+      checklist: 'Have these ready',
+      vehicleDetails: "Your car's details and plate",
+      submittedItems: 'What you sent',
+      photoSent: 'Photo sent',
+      unsentChanges: 'You have unsent changes.',
+      discard: 'Discard',
+      discardTitle: 'Discard your changes?',
+      discardMessage:
+        'The details and photos you have not sent are erased. What you already sent stays as it is.',
+      statuses: {
+        submitted: {
+          badge: 'Submitted',
+          title: 'We are reviewing your details',
+          message: 'The answer will show here. You can drive once we approve your application.',
+        },
+        approved: {
+          badge: 'Approved',
+          title: 'Your details are in order',
+          message: 'If you change cars, update the registration card and the insurance policy too.',
+        },
+        rejected: {
+          badge: 'Rejected',
+          title: 'Something needs correcting',
+        },
+      },
+      actions: {
+        start: 'Start application',
+        resume: 'Continue application',
+        submitted: 'Correct a detail',
+        approved: 'Change vehicle',
+        rejected: 'Correct and resubmit',
+      },
+    },
+    steps: {
+      ApplicationVehicle: {
+        title: 'Your car',
+        description: 'Passengers recognise you by these details.',
+      },
+      ApplicationLicence: {
+        title: 'Your licence',
+        description: 'It must be valid and in your name.',
+      },
+      ApplicationDocuments: {
+        title: 'Your documents',
+        description: 'Whole, well lit and without glare. Only you and support see them.',
+      },
+      ApplicationReview: {
+        title: 'Check and send',
+        description: 'Tap any detail to correct it.',
+      },
+    },
+    form: {
+      progress: '{{number}} of {{total}}',
+      make: 'Make',
+      model: 'Model',
+      color: 'Colour',
+      plate: 'Plate',
+      licenceNo: 'Licence number',
+      examples: {
+        make: 'e.g. Nissan',
+        model: 'e.g. Versa',
+        color: 'e.g. Grey',
+      },
+      origins: {
+        camera: 'Take photo',
+        library: 'Library',
+      },
+      uploading: 'Uploading the photo…',
+      photoOf: 'Photo: {{title}}',
+      photoReady: 'Photo ready',
+      photoRequired: 'The photo is missing.',
+      cameraDenied: 'Allow the camera, or choose a photo from your library.',
+      reviewWarning: 'If you send changes, you cannot go online until we approve them.',
+      submit: 'Send for review',
+    },
+    documents: {
+      licence: {
+        title: "Driver's licence",
+        hint: 'With its number and expiry legible',
+      },
+      ine: {
+        title: 'INE',
+        hint: 'The front, with your photo',
+      },
+      registration: {
+        title: 'Registration card',
+        hint: 'With the plate legible',
+      },
+      insurance: {
+        title: 'Insurance policy',
+        hint: 'The cover page, with its dates',
+      },
+    },
+    subscription: {
+      title: 'Subscription',
+      perMonth: 'a month',
+      pitch: 'One payment. Every peso of your trips is yours.',
+      freePitch: 'It costs nothing for now. Every peso of your trips is yours.',
+      statuses: {
+        none: 'Not active',
+        active: 'Active',
+        past_due: 'Past due',
+        cancelled: 'Cancelled',
+        expired: 'Expired',
+      },
+      rowTitles: {
+        none: 'No subscription',
+        active: 'Subscription active',
+        past_due: 'Payment past due',
+        cancelled: 'Subscription cancelled',
+        expired: 'Subscription expired',
+      },
+      benefits: {
+        fullFare: {
+          title: 'No commission',
+          description: 'You keep the full fare.',
+        },
+        anyHour: {
+          title: 'Unlimited trips',
+          description: 'Go online at any hour.',
+        },
+        noContract: {
+          title: 'No contract',
+          description: 'Cancel whenever you like.',
+        },
+      },
+      subscribeToDrive: 'Subscribe to go online',
+      nextPayment: 'Next payment: {{date}}',
+      driveUntil: 'You can drive until {{date}} at {{time}}.',
+      expiredNotice: 'Your subscription expired. Pay for a month to go online again.',
+      nextRenewal: 'Next renewal',
+      endsOn: 'Ends on',
+      endedOn: 'Ended on',
+      lastPayment: 'Last payment',
+      earnedSince: 'Earned since then',
+      subscribe: 'Subscribe',
+      restore: 'I already paid',
+      manage: 'Manage payment',
+      cancel: 'Cancel subscription',
+      cancelTitle: 'Cancel your subscription?',
+      cancelInGrace: 'Your month has ended. If you cancel, you stop receiving trips right now.',
+      cancelConfirm: 'Yes, cancel',
+      noPayment: 'We do not see a new payment yet.',
+      failed: 'The payment service did not respond. Try again.',
+      stale: 'We could not refresh your subscription.',
+    },
+    payment: {
+      title: 'How to pay',
+      reference: 'Reference',
+      amount: 'Amount',
+      copy: 'Copy reference',
+      copied: 'Reference copied',
+      defaultInstructions: 'Ask support how to pay, and quote your reference.',
+      freeInstructions:
+        'There is nothing to pay. Give support your reference to have your month activated.',
+      activation:
+        'Your month starts as soon as support records the payment. Paying early loses no days.',
+    },
+    agent: {
+      record: 'Record a payment',
+      confirmTitle: 'Record the payment?',
+      confirmMessage:
+        'Confirm that you received {{amount}} with reference {{reference}}. A month is added at once, and this cannot be undone.',
+      confirm: 'Record payment',
+      recorded: 'Payment recorded',
+    },
     errors: {
       application_not_approved: 'Your application is not approved yet.',
       document_missing: 'A document photo is missing.',

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { isSocketReady } from '../api/eventSocket';
+import type { Subscription, SubscriptionStatus } from '../api/subscriptions';
+import { useServices } from '../services/AppServices';
+import { useApplicationStore } from '../store/application';
+
+export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
+
+const POLL_INTERVAL_MS = 15_000;
+
+export function allowsDriving(status: SubscriptionStatus): boolean {
+  return status !== 'none' && status !== 'expired';
+}
+
+export function useSubscription(): UseQueryResult<Subscription> {
+  const { subscription } = useServices();
+  return useQuery({
+    queryKey: SUBSCRIPTION_QUERY_KEY,
+    queryFn: () => subscription.getStatus(),
+    refetchInterval: () => !isSocketReady() && POLL_INTERVAL_MS,
+  });
+}
+
+/** Opens the Subscription screen once for a newly approved driver who cannot drive yet. */
+export function useSubscriptionLanding(status: SubscriptionStatus | undefined): void {
+  const navigation = useNavigation();
+  const wasApplicant = useApplicationStore((state) => state.wasApplicant);
+  useEffect(() => {
+    if (!wasApplicant || !status) return;
+    useApplicationStore.setState({ wasApplicant: false });
+    if (!allowsDriving(status)) navigation.navigate('Subscription');
+  }, [navigation, status, wasApplicant]);
+}
