@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
 import { addSeconds, SECONDS_PER_DAY } from '../../config/clock.js';
+import { RULES } from '../../config/rules.js';
 import type { Subscription, SubscriptionStatus } from '../../database/models/Subscription.js';
 
-const GRACE_SECONDS = 3 * SECONDS_PER_DAY;
+const GRACE_SECONDS = RULES.subscriptionGraceDays * SECONDS_PER_DAY;
 
 /** Events with the same `occurredAt` apply in this order. */
 export const BILLING_EVENT_TYPES = ['overdue', 'paid', 'cancelled', 'ended'] as const;
