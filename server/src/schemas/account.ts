@@ -44,6 +44,7 @@ export const AccountSchema = z
     status: z.enum(USER_STATUSES).openapi('UserStatus'),
     suspensionReason: z.string().nullable(),
     startPinEnabled: z.boolean(),
+    genderLocked: z.boolean().describe('True once a passenger has requested a trip.'),
     driver: allowNull(DriverStateSchema).describe('Null until a driver has applied.'),
   })
   .openapi('Account');
@@ -54,9 +55,14 @@ export const ProfileSetupSchema = z.object({
   gender: GenderSchema,
 });
 
+export const AccountChangesSchema = z
+  .object({ name: NameSchema, gender: GenderSchema, startPinEnabled: z.boolean() })
+  .partial();
+
 export const ImageUploadSchema = z.object({
   file: z.file().openapi({ type: 'string', format: 'binary' }),
 });
 
 export type AccountView = z.infer<typeof AccountSchema>;
 export type ProfileSetup = z.infer<typeof ProfileSetupSchema>;
+export type AccountChanges = z.infer<typeof AccountChangesSchema>;

@@ -32,6 +32,10 @@ export interface Report extends Row<Report> {
   text: string;
   status: CreationOptional<ReportStatus>;
   resolutionNote: string | null;
+  /** Client-generated idempotency key of a `form` report. */
+  requestKey: string | null;
+  /** When to try the on-call mail next, or null when none is owed. */
+  onCallMailDueAt: Date | null;
   createdAt: Date;
   resolvedAt: Date | null;
 }
@@ -48,6 +52,8 @@ export function defineReport(sequelize: Sequelize): ModelStatic<Report> {
       text: DataTypes.TEXT,
       status: DataTypes.TEXT,
       resolutionNote: DataTypes.TEXT,
+      requestKey: DataTypes.UUID,
+      onCallMailDueAt: DataTypes.DATE,
       createdAt: DataTypes.DATE,
       resolvedAt: DataTypes.DATE,
     },

@@ -1,6 +1,8 @@
 import type { Context } from '../../context.js';
+import type { Transaction } from '../../database/database.js';
 import type { DriverProfile } from '../../database/models/DriverProfile.js';
 import type { Vehicle } from '../../database/models/Trip.js';
+import type { User } from '../../database/models/User.js';
 import { ConflictError } from '../../errors/AppError.js';
 import type { AccountView, ProfileSetup } from '../../schemas/account.js';
 import { getImageUrl } from './images.js';
@@ -14,7 +16,24 @@ export function serializeVehicle(profile: DriverProfile): Vehicle {
   };
 }
 
-export async function getAccount({ database }: Context, userId: string): Promise<AccountView> {
+/** Women-only rides rely on a passenger's gender, so after the first request only an agent changes it. */
+export async function isGenderLocked(
+  { database }: Context,
+  user: User,
+  transaction?: Transaction,
+): Promise<boolean> {
+  if (user.role !== 'passenger') return false;
+  const trip = await database.Trip.findOne({
+    attributes: ['id'],
+    where: { passengerId: user.id },
+    order: [['requestedAt', 'DESC']],
+    transaction,
+  });
+  return trip !== null;
+}
+
+export async function getAccount(context: Context, userId: string): Promise<AccountView> {
+  const { database } = context;
   const user = await database.User.findByPk(userId, { rejectOnEmpty: true });
   const profile = user.role === 'driver' ? await database.DriverProfile.findByPk(userId) : null;
   return {
@@ -29,6 +48,7 @@ export async function getAccount({ database }: Context, userId: string): Promise
     status: user.status,
     suspensionReason: user.suspensionReason,
     startPinEnabled: user.startPinEnabled,
+    genderLocked: await isGenderLocked(context, user),
     driver: profile && {
       applicationStatus: profile.applicationStatus,
       rejectReason: profile.rejectReason,
