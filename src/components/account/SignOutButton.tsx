@@ -1,24 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/auth';
-import { endSession } from '../../store/session';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { useEndSession } from './useEndSession';
 
-export function SignOutButton(): ReactElement {
+/** The server refuses the sign-out during a trip, and then the session stays. */
+export function SignOutButton({
+  variant = 'mutedLink',
+}: {
+  variant?: 'mutedLink' | 'secondary';
+}): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const endSession = useEndSession();
 
   async function confirmSignOut(): Promise<void> {
     await signOut();
-    endSession('chosen');
+    endSession();
   }
 
   return (
     <>
       <Button
         label={t('account.signOut')}
-        variant="mutedLink"
+        variant={variant}
         requiresConnection
         onPress={() => setIsConfirming(true)}
       />

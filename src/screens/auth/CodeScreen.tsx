@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/ApiError';
 import { requestCode, verifyCode } from '../../api/auth';
 import { RULES } from '../../api/generated/rules';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { TextField } from '../../components/ui/TextField';
+import { FieldError } from '../../components/ui/TextField';
 import { showToast } from '../../hooks/useAsyncAction';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,6 +15,7 @@ import { getServerNow } from '../../store/connection';
 import { startSession } from '../../store/session';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatPhone, formatTimer } from '../../utils/format';
+import { CodeInput } from './CodeInput';
 
 export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +26,8 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
   const verification = useMutation({
     mutationFn: verifyCode,
     onSuccess: startSession,
+    // A refused code is cleared for the next try; one that failed in transit can be sent again.
+    onError: (error) => error instanceof ApiError && !error.isTransient && setCode(''),
     networkMode: 'always',
   });
 
@@ -47,7 +51,7 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
       footer={
         <>
           <Button
-            label={t('auth.verify')}
+            label={t(verification.isPending ? 'auth.verifying' : 'auth.verify')}
             requiresConnection
             disabled={code.length < RULES.signInCodeLength || verification.isPending}
             onPress={() => verification.mutate({ phone, code })}
@@ -68,16 +72,8 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
     >
       <Text variant="title">{t('auth.codeTitle')}</Text>
       <Text color="foregroundMuted">{t('auth.codeSent', { phone: formatPhone(phone) })}</Text>
-      <TextField
-        label={t('auth.code')}
-        isMonospaced
-        autoFocus
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        value={code}
-        onChangeText={changeCode}
-        error={verification.error && getErrorMessage(verification.error)}
-      />
+      <CodeInput value={code} hasError={verification.isError} onChangeText={changeCode} />
+      <FieldError message={verification.error && getErrorMessage(verification.error)} />
     </Screen>
   );
 }

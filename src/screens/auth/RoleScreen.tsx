@@ -5,6 +5,7 @@ import { SignOutButton } from '../../components/account/SignOutButton';
 import { Button } from '../../components/ui/Button';
 import { ChoiceList } from '../../components/ui/Choices';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RoleScreen({ navigation }: ScreenProps<'Role'>): ReactElement {
@@ -24,6 +25,7 @@ export function RoleScreen({ navigation }: ScreenProps<'Role'>): ReactElement {
         </>
       }
     >
+      <Text color="foregroundMuted">{t('auth.roleHint')}</Text>
       <ChoiceList<typeof role>
         label={t('auth.roleTitle')}
         value={role}

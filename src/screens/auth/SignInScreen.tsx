@@ -16,6 +16,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { SPACING, useColors } from '../../themes/theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CityIllustration } from './CityIllustration';
+import { LanguageToggle } from './LanguageToggle';
+import { PrivacyNoticeLink } from './PrivacyNoticeLink';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +43,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         style={{ paddingTop: top + 20, minHeight: top + 100 }}
       >
         <CityIllustration />
-        <Logo color="onBrand" />
+        <View className="flex-row items-center justify-between">
+          <Logo color="onBrand" />
+          <LanguageToggle />
+        </View>
       </View>
       <View className="shrink rounded-t-sheet bg-background pt-3">
         <ScrollView
@@ -64,6 +69,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             keyboardType="phone-pad"
             autoComplete="tel"
             maxLength={24}
+            placeholder="55 1234 5678"
             leading={
               <Text variant="figureMedium" color="foregroundMuted">
                 +52
@@ -72,6 +78,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             onSubmitEditing={() => submitPhone()}
           />
           <Button label={t('auth.sendCode')} requiresConnection onPress={submitPhone} />
+          <PrivacyNoticeLink />
         </ScrollView>
       </View>
     </KeyboardAvoidingView>

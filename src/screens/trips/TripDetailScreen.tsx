@@ -2,8 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { queryClient } from '../../api/queryClient';
 import { getTrip } from '../../api/trips';
 import { RouteMapCard } from '../../components/map/RouteMapCard';
+import { TripRatings } from '../../components/safety/TripRatings';
+import { TripReports } from '../../components/safety/TripReports';
 import { FareBreakdown } from '../../components/trip/FareBreakdown';
 import { PersonRow, Plate } from '../../components/trip/PersonRow';
 import { RouteSummary } from '../../components/trip/RouteSummary';
@@ -27,7 +30,12 @@ export function TripDetailScreen({
   const isDriver = useAccount().role === 'driver';
   const query = useQuery({ queryKey: ['trips', 'detail', tripId], queryFn: () => getTrip(tripId) });
   return (
-    <Screen title={t('trips.detailTitle')} onRefresh={query.refetch}>
+    <Screen
+      title={t('trips.detailTitle')}
+      onRefresh={() =>
+        queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(tripId) })
+      }
+    >
       <QueryContent query={query} skeletonHeights={[224, 120, 84]}>
         {(trip) => (
           <>
@@ -62,6 +70,8 @@ export function TripDetailScreen({
               trip={trip}
               totalLabel={t(isDriver ? 'trips.fare.allForYou' : 'trips.fare.total')}
             />
+            {trip.status === 'completed' && <TripRatings tripId={tripId} />}
+            <TripReports tripId={tripId} />
           </>
         )}
       </QueryContent>

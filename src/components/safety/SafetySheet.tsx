@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { CircleCheck, Flag, Phone, Siren } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { alertSupport } from '../../api/reports';
+import type { Trip } from '../../api/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsConnected } from '../../store/connection';
+import { ShareOptions } from '../sharing/ShareOptions';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/Rows';
+import { callEmergencyNumber } from './callEmergencyNumber';
+import { EmergencyDetails } from './EmergencyDetails';
+import { cacheReport, useHasOpenReport } from './useTripReports';
+
+function AlertSupportRow({ tripId }: { tripId: string }): ReactElement {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const isAlerted = useHasOpenReport(tripId, 'safety_alert');
+  useAnnouncement(isAlerted ? t('safety.sheet.alerted') : null);
+  return isAlerted ? (
+    <ListRow
+      icon={CircleCheck}
+      title={t('safety.sheet.alerted')}
+      subtitle={t('safety.sheet.alertedHint')}
+    />
+  ) : (
+    <ListRow
+      icon={Siren}
+      tone="danger"
+      title={t('safety.sheet.alert')}
+      subtitle={t(isConnected ? 'safety.sheet.alertHint' : 'safety.sheet.alertOffline')}
+      trailing={null}
+      requiresConnection
+      onPress={async () => cacheReport(await alertSupport(tripId))}
+    />
+  );
+}
+
+export function SafetySheet({ trip, onClose }: { trip: Trip; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openReportForm(): void {
+    onClose();
+    navigation.navigate('Report', { tripId: trip.id });
+  }
+
+  return (
+    <BottomSheet
+      title={t('safety.sheet.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('safety.sheet.call')}
+          icon={Phone}
+          variant="danger"
+          isLarge
+          onPress={callEmergencyNumber}
+        />
+      }
+    >
+      <EmergencyDetails trip={trip} />
+      <RowGroup>
+        <AlertSupportRow tripId={trip.id} />
+        <ListRow icon={Flag} title={t('safety.report.title')} onPress={openReportForm} />
+      </RowGroup>
+      <ShareOptions trip={trip} />
+    </BottomSheet>
+  );
+}

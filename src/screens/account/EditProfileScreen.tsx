@@ -1,0 +1,79 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { setProfilePhoto, updateAccount } from '../../api/account';
+import { queryClient } from '../../api/queryClient';
+import { ProfileFields, type ProfileValues } from '../../components/account/ProfileFields';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Screen } from '../../components/ui/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { showToast } from '../../hooks/useAsyncAction';
+import type { ScreenProps } from '../../navigation/types';
+import { setAccount } from '../../store/session';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const reopensReview = account.driver?.applicationStatus === 'approved';
+  const [isConfirmingReview, setIsConfirmingReview] = useState(false);
+  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, getValues, formState } = useForm<ProfileValues>({
+    defaultValues: { name: account.name ?? '', gender: account.gender ?? undefined, photo: null },
+  });
+
+  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setPendingExit(data.action));
+  // A first trip request locks the gender without sending the account again.
+  useEffect(() => void queryClient.invalidateQueries({ queryKey: ['account'] }), []);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function saveProfile(): Promise<void> {
+    const { name, gender, photo } = getValues();
+    if (photo) await setProfilePhoto(photo);
+    setAccount(await updateAccount(account.genderLocked ? { name } : { name, gender }));
+    showToast(t('account.profileSaved'));
+    setIsSaved(true);
+  }
+
+  return (
+    <Screen
+      title={t('account.editProfile')}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={!formState.isDirty}
+          requiresConnection
+          onPress={handleSubmit(reopensReview ? () => setIsConfirmingReview(true) : saveProfile)}
+        />
+      }
+    >
+      {reopensReview && <Banner message={t('account.review.warning')} />}
+      <ProfileFields control={control} account={account} />
+      {isConfirmingReview && (
+        <ConfirmSheet
+          title={t('account.review.title')}
+          message={t('account.review.message')}
+          confirmLabel={t('account.review.confirm')}
+          isDestructive={false}
+          onConfirm={saveProfile}
+          onClose={() => setIsConfirmingReview(false)}
+        />
+      )}
+      {pendingExit && (
+        <ConfirmSheet
+          title={t('account.discard.title')}
+          message={t('account.discard.message')}
+          confirmLabel={t('account.discard.confirm')}
+          dismissLabel={t('account.discard.dismiss')}
+          onConfirm={() => navigation.dispatch(pendingExit)}
+          onClose={() => setPendingExit(null)}
+        />
+      )}
+    </Screen>
+  );
+}
