@@ -1,5 +1,4 @@
 import { z } from '@hono/zod-openapi';
-import { IMAGE_KINDS } from '../database/models/Image.js';
 import { AccountSchema } from './account.js';
 import { CoordinatesSchema, TimestampSchema } from './common.js';
 import { RatingSchema } from './ratings.js';
@@ -32,7 +31,7 @@ export const AccountExportSchema = z.object({
   messagesSent: z.array(
     z.object({ tripId: z.uuid(), text: z.string(), createdAt: TimestampSchema }),
   ),
-  images: z.array(z.object({ kind: z.enum(IMAGE_KINDS), jpegBase64: z.string() })),
+  images: z.array(z.object({ kind: z.string(), jpegBase64: z.string() })),
 });
 
 export type AccountExport = z.infer<typeof AccountExportSchema>;
