@@ -1,7 +1,6 @@
 import type { Context } from '../context.js';
 import {
   eraseDeletedAccountImages,
-  eraseExpiredEstimates,
   eraseOldSignInCodes,
   purgeOldTrips,
 } from '../services/accounts/retention.js';
@@ -30,5 +29,4 @@ export const RETENTION_JOBS: Job[] = [
   defineRetentionJob(purgeOldTrips, 50),
   defineRetentionJob(eraseDeletedAccountImages, 20),
   defineRetentionJob(eraseOldSignInCodes, 1000),
-  defineRetentionJob(eraseExpiredEstimates, 1000),
 ];

@@ -16,6 +16,7 @@ export const AccountExportSchema = z.object({
       priceMxn: z.number(),
     })
     .nullable(),
+  payments: z.array(z.object({ paidAt: TimestampSchema, amountMxn: z.number().nullable() })),
   savedPlaces: z.array(
     z.object({
       kind: z.string(),

@@ -49,6 +49,11 @@ export async function exportAccount(context: Context, userId: string): Promise<A
   const account = await getAccount(context, userId);
   const profile = await database.DriverProfile.findByPk(userId);
   const subscription = await database.Subscription.findOne({ where: { driverId: userId } });
+  const payments = await database.query<{ occurredAt: Date; amountMxn: number }>(
+    `SELECT occurred_at AS "occurredAt", amount_mxn::float8 AS "amountMxn" FROM billing_events
+     WHERE driver_id = $userId AND type = 'paid' ORDER BY occurred_at`,
+    { userId },
+  );
   const savedPlaces = await database.SavedPlace.findAll({ where: { userId } });
   const reports = await database.Report.findAll({
     where: { reporterId: userId },
@@ -64,6 +69,10 @@ export async function exportAccount(context: Context, userId: string): Promise<A
       currentPeriodEnd: subscription.currentPeriodEnd?.toISOString() ?? null,
       priceMxn: subscription.priceMxn,
     },
+    payments: payments.map(({ occurredAt, amountMxn }) => ({
+      paidAt: occurredAt.toISOString(),
+      amountMxn,
+    })),
     savedPlaces: savedPlaces.map(({ kind, label, address, location }) => ({
       kind,
       label,

@@ -57,15 +57,3 @@ export async function eraseOldSignInCodes(context: Context, batchSize: number): 
   );
   return codes.length;
 }
-
-/** An estimate holds addresses, including those of trips that were never requested. */
-export async function eraseExpiredEstimates(context: Context, batchSize: number): Promise<number> {
-  const estimates = await context.database.query(
-    `DELETE FROM estimates WHERE id IN (
-       SELECT id FROM estimates WHERE expires_at < $cutoff
-       ORDER BY expires_at LIMIT $batchSize FOR UPDATE SKIP LOCKED)
-     RETURNING id`,
-    { cutoff: getDaysAgo(context, 1), batchSize },
-  );
-  return estimates.length;
-}
