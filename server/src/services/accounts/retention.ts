@@ -5,7 +5,7 @@ function getDaysAgo({ clock }: Context, dayCount: number): Date {
   return addSeconds(clock.now(), -dayCount * SECONDS_PER_DAY);
 }
 
-/** Erases the pings and chat of trips that ended `RETENTION_DAYS` ago and have no open report. */
+/** Erases the positions and chat of trips that ended `RETENTION_DAYS` ago and have no open report. */
 export async function purgeOldTrips(context: Context, batchSize: number): Promise<number> {
   const { database, settings, clock } = context;
   const trips = await database.query(
@@ -18,6 +18,9 @@ export async function purgeOldTrips(context: Context, batchSize: number): Promis
        DELETE FROM location_pings WHERE trip_id = ANY (ARRAY(SELECT id FROM batch))
      ), erased_messages AS (
        DELETE FROM chat_messages WHERE trip_id = ANY (ARRAY(SELECT id FROM batch))
+     ), erased_positions AS (
+       UPDATE share_links SET passenger_location = NULL, passenger_seen_at = NULL
+       WHERE trip_id = ANY (ARRAY(SELECT id FROM batch))
      )
      UPDATE trips SET purged_at = $now WHERE id IN (SELECT id FROM batch) RETURNING id`,
     { cutoff: getDaysAgo(context, settings.RETENTION_DAYS), now: clock.now(), batchSize },
