@@ -29,7 +29,7 @@ export function createApp(dependencies: Dependencies): App {
   hono.use(recordRequest);
   hono.use((c, next) => (MONITORING_PATHS.includes(c.req.path) ? next() : identifyClient(c, next)));
   hono.use(limitBody);
-  hono.post('/estimates', queueEstimate);
+  hono.on('POST', ['/estimates', '/trips/:id/destination-estimate'], queueEstimate);
   hono.route('/', apiRoutes);
   hono.notFound((c) => handleError(new NotFoundError('Route'), c));
   hono.onError(handleError);

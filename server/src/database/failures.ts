@@ -10,7 +10,7 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .+ is not queryable)/;
 
-function getDriverError(error: Error): Error & { code?: unknown } {
+function getDriverError(error: Error): Error & { code?: unknown; severity?: unknown } {
   return error instanceof DatabaseError ? error.parent : error;
 }
 
@@ -20,9 +20,10 @@ export function isDeadlock(error: unknown): boolean {
 
 /** Tells a database that is down, unreachable or out of connections from a fault in a query. */
 export function isDatabaseUnavailable(error: Error): boolean {
-  const { code, message } = getDriverError(error);
+  const { code, severity, message } = getDriverError(error);
   return (
     error instanceof ConnectionError ||
+    severity === 'FATAL' ||
     OUTAGE_CODE.test(String(code)) ||
     OUTAGE_MESSAGE.test(message)
   );

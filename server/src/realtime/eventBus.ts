@@ -13,6 +13,8 @@ const createSubscriber: typeof pgListen.default = createRequire(import.meta.url)
 const CHANNEL = 'parejo_events';
 /** A NOTIFY payload holds 7,999 bytes, and a code point takes at most four. */
 const CHUNK_PATTERN = /[^]{1,1900}/gu;
+/** The sender's id, the chunk's number, the batch's chunk count, then the chunk. */
+const PAYLOAD_PATTERN = /^\S+ (\d+) (\d+) (.+)$/s;
 const FLUSH_DELAY_MS = 5;
 const RETRY_DELAY_MS = 500;
 const CONNECTION_CHECK_INTERVAL_MS = 5000;
@@ -73,12 +75,13 @@ export function createEventBus(
   async function sendBatch(batch: Batch): Promise<void> {
     const chunks = JSON.stringify(batch).match(CHUNK_PATTERN) ?? [];
     const payloads = chunks.map(
-      (chunk, index) => `${instanceId} ${index + 1} ${chunks.length}\n${chunk}`,
+      (chunk, index) => `${instanceId} ${index + 1} ${chunks.length} ${chunk}`,
     );
     await database.queryPrepared({
       name: 'sendEvents',
-      text: `SELECT pg_notify('${CHANNEL}', payload) FROM unnest($1::text[]) payload`,
-      values: [payloads],
+      text: `SELECT pg_notify('${CHANNEL}', payload) FROM string_to_table($1, E'\\n') payload`,
+      // JSON never holds a raw line break, and one string is cheaper to send than an array.
+      values: [payloads.join('\n')],
     });
   }
 
@@ -103,9 +106,9 @@ export function createEventBus(
 
   subscriber.notifications.on(CHANNEL, (payload: string) => {
     if (payload.startsWith(instanceId)) return;
-    const headerLength = payload.indexOf('\n');
-    const [, chunkNumber, chunkCount] = payload.slice(0, headerLength).split(' ');
-    receivedJson = (chunkNumber === '1' ? '' : receivedJson) + payload.slice(headerLength + 1);
+    const [, chunkNumber, chunkCount, chunk] = PAYLOAD_PATTERN.exec(payload) ?? [];
+    if (!chunk) return;
+    receivedJson = (chunkNumber === '1' ? '' : receivedJson) + chunk;
     if (chunkNumber !== chunkCount) return;
     const batch: Batch = JSON.parse(receivedJson);
     batch.deliveries.forEach(deliverLocally);
