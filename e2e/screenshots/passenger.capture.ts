@@ -90,7 +90,7 @@ test('estimate and search for a driver', async ({ server, openApp }) => {
 
   await pressButton(page, /^Palacio/);
   await page.getByRole('switch').click();
-  await pressButton(page, '¿Con qué pagas?');
+  await pressButton(page, 'Billete');
   await captureWhenVisible(page, 'Llevo cambio', 'estimate-banknote');
   await page.getByRole('radio', { name: '$200' }).click();
   await captureWhenVisible(page, 'Pago con $200', 'estimate');

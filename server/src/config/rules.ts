@@ -26,5 +26,11 @@ export const RULES = {
   separatorPattern: '[\\s._/·‐-―−-]',
   platePattern: '^(?=.*\\d)[A-Z\\d]{5,8}$',
   licenceNoPattern: '^(?=.*\\d)[A-Z\\d]{5,20}$',
+  highFareRatio: 1.5,
+  maxTariffMxn: 1000,
+  maxPlanPriceMxn: 20_000,
+  maxPaymentInstructionsLength: 1000,
+  minTravelTimeFactor: 0.5,
+  maxTravelTimeFactor: 6,
   banknotesMxn: [50, 100, 200, 500, 1000],
 } as const;

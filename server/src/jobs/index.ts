@@ -1,4 +1,5 @@
 import { advanceDueSearches } from '../services/dispatch/sweep.js';
+import { ON_CALL_MAIL_JOBS } from './onCallMail.js';
 import { RETENTION_JOBS } from './retention.js';
 import type { Job } from './scheduler.js';
 import { SUBSCRIPTION_JOBS } from './subscriptions.js';
@@ -8,5 +9,6 @@ export const JOBS: Job[] = [
   { name: 'advanceDueSearches', intervalMs: 250, run: advanceDueSearches },
   ...SUBSCRIPTION_JOBS,
   ...RETENTION_JOBS,
+  ...ON_CALL_MAIL_JOBS,
   ...TRAVEL_TIME_JOBS,
 ];

@@ -8,8 +8,8 @@ import {
   SignInSchema,
 } from '../schemas/auth.js';
 import { EmptySchema } from '../schemas/common.js';
+import { signOut } from '../services/accounts/signOut.js';
 import { normalizePhone } from '../services/auth/phone.js';
-import { endSession } from '../services/auth/sessions.js';
 import { signIn } from '../services/auth/signIn.js';
 import { consumeSignInCode, sendSignInCode } from '../services/auth/signInCodes.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from './definitions.js';
@@ -61,7 +61,7 @@ authRoutes.openapi(
     responses: defineJsonResponses(EmptySchema),
   }),
   async (c) => {
-    await endSession(c.var.context, c.var.user);
+    await signOut(c.var.context, c.var.user);
     return c.json({}, 200);
   },
 );

@@ -25,6 +25,12 @@ export const RULES = {
   "separatorPattern": "[\\s._/·‐-―−-]",
   "platePattern": "^(?=.*\\d)[A-Z\\d]{5,8}$",
   "licenceNoPattern": "^(?=.*\\d)[A-Z\\d]{5,20}$",
+  "highFareRatio": 1.5,
+  "maxTariffMxn": 1000,
+  "maxPlanPriceMxn": 20000,
+  "maxPaymentInstructionsLength": 1000,
+  "minTravelTimeFactor": 0.5,
+  "maxTravelTimeFactor": 6,
   "banknotesMxn": [
     50,
     100,

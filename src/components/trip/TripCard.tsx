@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { TripSummary } from '../../api/types';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
@@ -9,14 +9,14 @@ import { Text } from '../ui/Text';
 import { RouteSummary } from './RouteSummary';
 import { TripStatusBadge } from './TripBadges';
 
-interface TripCardProps {
+interface TripCardProps extends PropsWithChildren {
   trip: TripSummary;
   /** The trip above it in the list. The first trip of each day gets that day's heading. */
   previousTrip?: TripSummary;
   onPress(): void;
 }
 
-export function TripCard({ trip, previousTrip, onPress }: TripCardProps): ReactElement {
+export function TripCard({ trip, previousTrip, onPress, children }: TripCardProps): ReactElement {
   const day = formatRelativeDay(trip.requestedAt);
   return (
     <View className="gap-2.5">
@@ -39,6 +39,7 @@ export function TripCard({ trip, previousTrip, onPress }: TripCardProps): ReactE
               </Text>
             )}
           </View>
+          {children}
         </Card>
       </Pressable>
     </View>

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 const FILL_CLASS_NAMES = {
   surface: 'border border-border bg-surface',
-  floating: 'bg-surface',
+  floating: 'border border-border bg-surface',
   danger: 'bg-dangerMuted',
   plain: '',
 };

@@ -86,7 +86,7 @@ test('hides the women-only switch from a man', async () => {
 
 test('sends the chosen banknote', async () => {
   await openEstimate();
-  await pressControl('Paying with?');
+  await pressControl('Banknote');
   await pressControl('$200', 'radio');
 
   await pressControl('Request');

@@ -42,7 +42,7 @@ export function TripOptions({ values, fareMxn, onChange }: TripOptionsProps): Re
         label={
           banknoteMxn
             ? t('passenger.estimate.payWith', { banknote: formatPesos(banknoteMxn) })
-            : t('passenger.estimate.banknote')
+            : t('passenger.estimate.banknoteShort')
         }
         onPress={() => setOpenSheet('banknote')}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RULES } from '../../../api/generated/rules';
@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServerNow } from '../../../hooks/useServerNow';
+import { useServices } from '../../../services/AppServices';
 import { formatTimer } from '../../../utils/format';
 import { cancelOwnTrip } from './cancelOwnTrip';
 import { RequestCard } from './RequestCard';
@@ -49,6 +50,9 @@ function SearchProgress({ trip }: { trip: Trip }): ReactElement {
 export function SearchingView({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const { location } = trip.pickup;
+  const { notifications } = useServices();
+  // Asked here, where the reason is plain: the driver's calls and messages notify.
+  useEffect(() => void notifications.requestPermission(), [notifications]);
   return (
     <MapScreen
       focusPoints={[location]}
