@@ -18,6 +18,7 @@ import {
 import { getNameWeight, getTerms } from '../search/terms.js';
 import type { Feature } from './features.js';
 import {
+  fixTitleCase,
   getAreaType,
   getLandmarkImportance,
   getLandmarkNames,
@@ -166,7 +167,7 @@ function createArea(feature: Feature): IndexedPlace[] {
   return [
     {
       kind: areaType.kind,
-      names: getNames(feature.tags),
+      names: getNames(feature.tags).map(fixTitleCase),
       importance: AREA_IMPORTANCE,
       location,
       radiusMeters: ring ? Math.max(cornerMeters, MIN_AREA_RADIUS_METERS) : areaType.radiusMeters,

@@ -92,6 +92,15 @@ export function cleanName(name: string): string {
   return [...singleLine].slice(0, MAX_NAME_LENGTH).join('');
 }
 
+/** Repairs names that were capitalized by a program: "Lomas De Padierna Ii". */
+export function fixTitleCase(name: string): string {
+  return name
+    .replace(/(?<= )(?:X{0,2}(?:I[ivx]i?|Vi{1,3})|X[ivx]{1,4})(?= |$)/g, (numeral) =>
+      numeral.toUpperCase(),
+    )
+    .replace(/(?<= )(?:Del?(?: L[ao]s?)?|Y)(?= )/g, (particle) => particle.toLowerCase());
+}
+
 /** Returns the element's names, the main one first. */
 export function getNames(tags: OsmTags, keys = NAME_KEYS): string[] {
   const names = keys.flatMap((key) => tags[key]?.split(';') ?? []).map(cleanName);

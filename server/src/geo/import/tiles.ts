@@ -23,7 +23,10 @@ export async function buildTiles(pbfFile: string, tileDirectory: string): Promis
   const args = ['-c', configFile, '-j', String(BUILDER_THREAD_COUNT), pbfFile];
   await promisify(execFile)(getBuilderPath(), args).catch((cause) => {
     const reason = cause.stderr?.trim().split('\n').at(-1) || cause.signal || cause.message;
-    throw new Error(`valhalla_build_tiles failed: ${reason}`, { cause });
+    throw new Error(
+      `valhalla_build_tiles failed (${reason}). It needs an extract sorted by type and id, and free memory and disk space`,
+      { cause },
+    );
   });
 
   const fileNames = await readdir(tileDirectory, { recursive: true });

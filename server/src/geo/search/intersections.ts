@@ -59,7 +59,7 @@ function findCrossings(first: Candidate, second: Candidate): Projection[] {
 export function scoreIntersections(
   streets: Candidate[],
   crossStreets: Candidate[],
-  { houseNumber, localities, origin }: ScoringContext,
+  { houseNumber, localities, nameShare, origin }: ScoringContext,
 ): ScoredPlace[] {
   const pairs = streets.flatMap((first) =>
     crossStreets
@@ -85,7 +85,7 @@ export function scoreIntersections(
         location,
         needsConfirmation: distanceMeters > MAX_EXACT_GAP_METERS || houseNumber !== null,
         score:
-          nameScore * (1 + getLocalityScore(location, localities)) +
+          nameScore * (nameShare + getLocalityScore(location, localities)) +
           INTERSECTION_BONUS -
           (MAX_GAP_PENALTY * distanceMeters) / MAX_GAP_METERS +
           getPriorScore(importance, location, origin),

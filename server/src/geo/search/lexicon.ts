@@ -96,9 +96,11 @@ export const CANONICAL_WORDS = invertSpellings({
   21: 'veintiuno xxi',
 });
 
-/** Types of road and of settlement that people omit or interchange freely. */
-export const TYPE_WORDS = splitWords(`calle avenida calzada boulevard colonia fraccionamiento
-  barrio pueblo paraje unidad habitacional delegacion alcaldia seccion`);
+/** Types of road, which people omit or interchange freely. */
+export const ROAD_TYPE_WORDS = splitWords('calle avenida calzada boulevard');
+
+export const AREA_TYPE_WORDS = splitWords(`colonia fraccionamiento barrio pueblo paraje unidad
+  habitacional delegacion alcaldia seccion`);
 
 /** Words that are often omitted, but tell "Cerrada Durango" from "Durango". */
 export const QUALIFIER_WORDS = splitWords(`cerrada privada prolongacion callejon andador retorno
@@ -107,7 +109,10 @@ export const QUALIFIER_WORDS = splitWords(`cerrada privada prolongacion callejon
 /** After a name, these mark a stretch of one avenue, as in "Insurgentes Sur". */
 export const DIRECTION_WORDS = splitWords('norte sur oriente poniente centro');
 
+/** Before a name, these are often left out, as in "Bellas Artes" or "Lerma" for "Río Lerma". */
+export const HEAD_WORDS = splitWords(`palacio museo parque plaza mercado hospital hotel teatro
+  estadio monumento glorieta rio lago republica`);
+
 /** Words that are often omitted without changing which street is meant. */
-export const OPTIONAL_WORDS =
-  splitWords(`paseo carretera anillo vial general doctor doctora licenciado
+export const OPTIONAL_WORDS = splitWords(`paseo carretera anillo general doctor doctora licenciado
   ingeniero arquitecto profesor maestro presidente gobernador don ex`);

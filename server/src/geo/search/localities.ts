@@ -3,8 +3,9 @@ import type { Candidate } from './candidates.js';
 import { projectOntoLines } from './geometry.js';
 
 const DISTRICT_RADIUS_METERS = 5000;
-/** Beyond half its radius, a locality's pull halves over this many radii. */
+/** Beyond half its radius, a locality's fit halves over this many radii, up to a maximum. */
 const FALLOFF_RADII = 1.5;
+const MAX_FALLOFF_METERS = 3000;
 /** Colonias share many words, so a name that matches less than this says nothing. */
 const MIN_NAME_SCORE = 0.4;
 
@@ -15,10 +16,16 @@ export interface ResolvedLocality {
   weight: number;
 }
 
-/** An extract may hold no districts, in which case a colonia of that name stands in for one. */
-export function widenToDistrict(candidate: Candidate): Candidate {
-  const radiusMeters = Math.max(candidate.radiusMeters, DISTRICT_RADIUS_METERS);
-  return { ...candidate, kind: 'district', radiusMeters };
+/**
+ * Keeps the districts among `candidates`, which are ordered by name score. An extract may hold no
+ * districts, in which case the colonia with the closest name stands in for one.
+ */
+export function selectDistricts(candidates: Candidate[]): Candidate[] {
+  const districts = candidates.filter(({ kind }) => kind === 'district');
+  if (districts.length > 0) return districts;
+  return candidates
+    .filter(({ nameScore }) => nameScore === candidates[0]?.nameScore)
+    .map((colonia) => ({ ...colonia, kind: 'district', radiusMeters: DISTRICT_RADIUS_METERS }));
 }
 
 /** From 0 to 1: how likely it is that `locality` was meant and that `location` lies in it. */
@@ -27,9 +34,10 @@ export function getLocalityFit(locality: Candidate, location: Coordinates): numb
     locality.kind === 'street'
       ? projectOntoLines(location, locality.getLines()).distanceMeters
       : getDistanceMeters(location, locality.location);
-  const excessRadii = Math.max(0, distanceMeters / locality.radiusMeters - 0.5);
+  const excessMeters = Math.max(0, distanceMeters - locality.radiusMeters / 2);
+  const falloffMeters = Math.min(FALLOFF_RADII * locality.radiusMeters, MAX_FALLOFF_METERS);
   const confidence = Math.max(0, (locality.nameScore - MIN_NAME_SCORE) / (1 - MIN_NAME_SCORE));
-  return confidence / (1 + (excessRadii / FALLOFF_RADII) ** 2);
+  return confidence / (1 + (excessMeters / falloffMeters) ** 2);
 }
 
 /** Scores how well `location` fits all the typed `localities`. */

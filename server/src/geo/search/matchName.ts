@@ -1,4 +1,4 @@
-import { DIRECTION_WORDS } from './lexicon.js';
+import { DIRECTION_WORDS, HEAD_WORDS } from './lexicon.js';
 import { getNameWeight, getTerm, getTermWeight, isNumeric } from './terms.js';
 import type { Token } from './vocabulary.js';
 
@@ -7,7 +7,8 @@ const PRECISION_SHARE = 0.3;
 const INITIAL_SIMILARITY = 0.5;
 const WORD_ORDER_FACTOR = 0.96;
 const DIRECTION_TERMS = DIRECTION_WORDS.map(getTerm);
-const OMITTED_SUFFIX_DISCOUNT = 0.8;
+const HEAD_TERMS = HEAD_WORDS.map(getTerm);
+const OMITTED_WORD_DISCOUNT = 0.75;
 
 function getSimilarity(token: Token, term: string): number {
   const similarity = token.similarities.get(term);
@@ -20,11 +21,15 @@ export function getPhraseWeight(tokens: Token[]): number {
   return tokens.reduce((total, token) => total + token.weight, 0);
 }
 
-/** People leave out a final direction, as in "Insurgentes" for "Insurgentes Sur". */
+/** The weight of the words in a name that people can be expected to type. */
 function getExpectedWeight(terms: string[], matchedTerms: Set<string>): number {
+  const firstTerm = terms.find((term) => getTermWeight(term) === 1) ?? '';
   const lastTerm = terms.at(-1) ?? '';
-  const isSuffixOmitted = DIRECTION_TERMS.includes(lastTerm) && !matchedTerms.has(lastTerm);
-  return getNameWeight(terms) - (isSuffixOmitted ? OMITTED_SUFFIX_DISCOUNT : 0);
+  const omittedTerms = [
+    ...(HEAD_TERMS.includes(firstTerm) ? [firstTerm] : []),
+    ...(DIRECTION_TERMS.includes(lastTerm) ? [lastTerm] : []),
+  ].filter((term) => !matchedTerms.has(term));
+  return getNameWeight(terms) - OMITTED_WORD_DISCOUNT * omittedTerms.length;
 }
 
 /** Scores from 0 to 1 how well the name with `terms` accounts for the typed `tokens`. */

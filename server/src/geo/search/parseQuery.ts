@@ -1,10 +1,18 @@
 import { STOP_WORDS } from './lexicon.js';
-import { getTerm, getTermWeight, isNumeric, normalizeText, splitIntoWords } from './terms.js';
+import {
+  getTerm,
+  getTermWeight,
+  isTypeWord,
+  normalizeText,
+  splitIntoWords,
+  startsWithRoadType,
+} from './terms.js';
 
 const MAX_WORD_COUNT = 14;
 const MAX_LOCALITY_COUNT = 3;
 const MAX_CONNECTOR_COUNT = 2;
 const MAX_SPLIT_COUNT = 4;
+const MAX_SECTION_NUMBER = 9;
 
 const AREA_MARKER = /\b(?:col|colonia|fracc|fraccionamiento|u\.? ?h|unidad hab\w*)\b/;
 const DISTRICT_MARKER = /\b(?:del\.|deleg\b|delegacion\b|alcaldia\b|mpio\b)/;
@@ -21,6 +29,7 @@ const NO_NUMBER = /\bs ?\/ ?n\b|\bs\.n\b|\bsin numero\b|\bsn(?= *(?:,|$))/;
 const NUMBER_MARKER = /(?:#|\b(?:no|num|numero)\b\.?|\bn[°.]) *(?=\d)/g;
 const BETWEEN_STREETS = /(?<=\w.*)\bentre ([^,]+?) [ye] [^,]+/;
 const CORNER = /,? *(?:\b(?:casi )?(?:esq|esquina|cruce)\b\.?(?: con\b)?|[/&])/g;
+const COUNTRY = /, ?(?:mexico|mex|mx)\W*$/;
 const CONNECTOR = /\/| (?:y|e|con|x) /g;
 const HOUSE_NUMBER = /(?<![\w-])(\d{1,5})(?:-\d+|[ -]?bis|-?[a-z]| [a-d](?= *$))?(?![\w°])/g;
 
@@ -40,6 +49,10 @@ export interface Interpretation {
   impliedLocality?: string[];
   /** A name must contain this number; otherwise another reading has it as the house number. */
   requiredNumber?: string;
+  /** `area` follows "Col."; `landmark` reads the whole query, commas included, as one name. */
+  subjectKind?: 'area' | 'landmark';
+  /** The text does not mark where the subject ends. Tried only when other readings do poorly. */
+  isGuess?: boolean;
 }
 
 export interface Locality {
@@ -73,7 +86,7 @@ function findHouseNumbers(text: string, lotLabel: string): Interpretation[] {
     const [subject, remainder] = [getPhrase(before), getPhrase(after)];
     if (subject.length === 0 && hasProperWord(remainder) && !/^ *de\b/.test(after))
       return { subject: remainder, houseNumber };
-    if (!hasProperWord(subject)) return [];
+    if (subject.every(isTypeWord)) return [];
     return { subject, houseNumber, ...(remainder.length > 0 && { impliedLocality: remainder }) };
   });
 }
@@ -85,6 +98,7 @@ function findIntersections(text: string): Interpretation[] {
     const crossStreet = getPhrase(text.slice(match.index + match[0].length));
     const subject = getPhrase(before);
     if (subject.length === 0 || crossStreet.length === 0) return [];
+    if (subject.join() === crossStreet.join()) return [];
     const numbered = findHouseNumbers(before, '').filter((reading) => !reading.impliedLocality);
     return [{ subject, houseNumber: null }, ...numbered].map((reading) => ({
       ...reading,
@@ -93,17 +107,26 @@ function findIntersections(text: string): Interpretation[] {
   });
 }
 
-function findImpliedLocalities(words: string[], houseNumber: HouseNumber | null): Interpretation[] {
+/** Reads the last words as a locality, as in "Orizaba Roma", or as a cross street. */
+function guessSplits(words: string[], houseNumber: HouseNumber | null): Interpretation[] {
   return words
-    .map((_, index) => ({
-      subject: words.slice(0, index),
-      houseNumber,
-      impliedLocality: words.slice(index),
-    }))
-    .filter(({ subject }) => hasProperWord(subject))
-    .filter(({ impliedLocality }) => hasProperWord(impliedLocality))
-    .filter(({ impliedLocality }) => !impliedLocality.some(isNumeric))
-    .slice(0, MAX_SPLIT_COUNT);
+    .map((_, index) => ({ subject: words.slice(0, index), remainder: words.slice(index) }))
+    .filter(({ subject, remainder }) => hasProperWord(subject) && hasProperWord(remainder))
+    .slice(0, MAX_SPLIT_COUNT)
+    .flatMap(({ subject, remainder }) => [
+      { subject, houseNumber, impliedLocality: remainder, isGuess: true },
+      ...(words.length <= MAX_SPLIT_COUNT
+        ? [{ subject, houseNumber: null, crossStreet: remainder, isGuess: true }]
+        : []),
+    ]);
+}
+
+/** Reads the address in "Café Toscano, Orizaba 42". Small numbers are sections of a colonia. */
+function findAddressAfterName(name: string[], nextPart = ''): Interpretation[] {
+  if (startsWithRoadType(name) || isLocalityPart(nextPart)) return [];
+  return findHouseNumbers(nextPart, '').filter(
+    ({ houseNumber }) => (houseNumber?.value ?? 0) > MAX_SECTION_NUMBER,
+  );
 }
 
 /** Returns "Mz 5 Lt 12", "s/n" or an empty string. */
@@ -117,6 +140,7 @@ function getLotLabel(text: string): string {
 /** Splits `text` where a comma is, or would be in a carefully written address. */
 function splitIntoParts(text: string): string[] {
   return text
+    .replace(COUNTRY, '')
     .replace(POSTCODE, ',')
     .replace(BLOCK_OR_LOT, ',')
     .replace(INTERIOR, ',')
@@ -136,7 +160,9 @@ function isLocalityPart(part: string): boolean {
 
 /** Lists the plausible readings of a typed address. The ranking decides between them. */
 export function parseQuery(query: string): ParsedQuery {
-  const text = normalizeText(query.replace(/\n/g, ',')).replace(/\s+/g, ' ');
+  const text = normalizeText(query.replace(/\n/g, ','))
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=[a-z]{2})(?=\d)/g, ' ');
   const parts = splitIntoParts(text);
   const postcode = POSTCODE.exec(text)?.slice(1).find(Boolean)?.padStart(5, '0');
   if (postcode) parts.splice(2, 0, postcode);
@@ -158,15 +184,29 @@ export function parseQuery(query: string): ParsedQuery {
   const lot = lotLabel ? { value: null, label: lotLabel } : null;
   const subject = getPhrase(mainPart);
   const numbered = lotLabel === 's/n' ? [] : findHouseNumbers(mainPart, lotLabel);
+  const intersections = findIntersections(mainPart);
+  const words = [...subject, ...localities.flatMap((locality) => locality.words)];
+  const isNameOnly = numbered.length + intersections.length === 0;
+  const isUnstructured = isNameOnly && localities.length === 0;
+  const mayBeOneName = isNameOnly && !lot && parts.length === 1 && !parts.some(isLocalityPart);
   const requiredNumber = numbered.at(-1)?.houseNumber?.value?.toString();
   return {
     interpretations: [
-      { subject, houseNumber: lot, requiredNumber },
-      ...findIntersections(mainPart),
+      {
+        subject,
+        houseNumber: lot,
+        requiredNumber,
+        subjectKind: mainIndex < 0 ? 'area' : undefined,
+      },
+      ...intersections,
       ...numbered,
-      ...(localities.length + numbered.length === 0 ? findImpliedLocalities(subject, lot) : []),
+      ...(isNameOnly && !lot ? findAddressAfterName(subject, parts[0]) : []),
+      ...(isUnstructured ? guessSplits(subject, lot) : []),
+      ...(mayBeOneName
+        ? [{ subject: words, houseNumber: null, subjectKind: 'landmark' as const }]
+        : []),
     ],
     localities,
-    words: [...subject, ...localities.flatMap((locality) => locality.words)],
+    words,
   };
 }

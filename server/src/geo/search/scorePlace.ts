@@ -13,6 +13,7 @@ import { findStreetPositions } from './streetPositions.js';
 const HOUSE_NUMBER_PENALTY = 0.08;
 /** A number suggests a street, though a landmark or colonia may carry the street's name. */
 const UNUSED_NUMBER_PENALTY = 0.4;
+const UNUSED_ROAD_TYPE_PENALTY = 0.15;
 
 /** A street locates a landmark, as in "Oxxo Insurgentes", but no other kind of place. */
 function getApplicableLocalities(
@@ -29,7 +30,7 @@ function getApplicableLocalities(
 
 /** Turns a street, landmark or area into results for the typed number and localities. */
 export function scorePlace(candidate: Candidate, context: ScoringContext): ScoredPlace[] {
-  const { houseNumber, nameShare, origin } = context;
+  const { houseNumber, hasRoadType, nameShare, origin } = context;
   const { kind, name, terms, nameScore, importance } = candidate;
   const localities = getApplicableLocalities(candidate, context.localities);
   const number = houseNumber?.value ?? null;
@@ -46,11 +47,14 @@ export function scorePlace(candidate: Candidate, context: ScoringContext): Score
     return [
       {
         kind: kind === 'landmark' ? 'landmark' : 'area',
-        name,
+        name: kind === 'postcode' ? `C.P. ${name}` : name,
         terms,
         location,
         area: findTypedColonia(location, localities),
-        score: getScore(location, location) - (number === null ? 0 : UNUSED_NUMBER_PENALTY),
+        score:
+          getScore(location, location) -
+          (number === null ? 0 : UNUSED_NUMBER_PENALTY) -
+          (hasRoadType ? UNUSED_ROAD_TYPE_PENALTY : 0),
         needsConfirmation: kind !== 'landmark',
       },
     ];

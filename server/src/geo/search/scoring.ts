@@ -17,8 +17,10 @@ export interface ScoringContext {
   origin: Coordinates | null;
   houseNumber: HouseNumber | null;
   localities: ResolvedLocality[];
-  /** The share of the typed words that belongs to the name, not to an implied locality. */
+  /** The score of a perfect name. It is below 1 when an implied locality took some of the words. */
   nameShare: number;
+  /** The text starts with a word such as "Calle". */
+  hasRoadType: boolean;
 }
 
 /** What prominence and closeness to `origin` add to a score. They only decide between similar names. */

@@ -5,12 +5,13 @@ import { findAreas } from './areas.js';
 import { AREA_KINDS, INDEX_KINDS, findCandidates, type Candidate } from './candidates.js';
 import { getBounds, type Bounds } from './geometry.js';
 import { scoreIntersections } from './intersections.js';
-import { widenToDistrict, type ResolvedLocality } from './localities.js';
+import { selectDistricts, type ResolvedLocality } from './localities.js';
 import { getPhraseWeight } from './matchName.js';
 import { parseQuery, type Interpretation, type Locality } from './parseQuery.js';
 import { scorePlace } from './scorePlace.js';
 import type { ScoredPlace } from './scoring.js';
 import { selectResults } from './selectResults.js';
+import { startsWithRoadType } from './terms.js';
 import { createTokens, type Token } from './vocabulary.js';
 
 const PLACE_LIMIT = 40;
@@ -20,6 +21,10 @@ const MAX_FOCUS_COUNT = 6;
 /** The first locality is usually the colonia; later ones are a postcode, district or city. */
 const FIRST_LOCALITY_WEIGHT = 0.5;
 const LATER_LOCALITY_WEIGHT = 0.2;
+/** A name that includes the words after the comma competes with a name plus its locality. */
+const WHOLE_QUERY_NAME_SHARE = 1.2;
+const GUESSED_INTERSECTION_NAME_SHARE = 0.85;
+const SUBJECT_KINDS = { area: AREA_KINDS, landmark: ['landmark'] } as const;
 const MIN_IMPLIED_LOCALITY_SCORE = 0.6;
 const MIN_IMPLIED_LOCALITY_SHARE = 0.35;
 /** A result with this score accounts for the whole query, so less likely readings are skipped. */
@@ -55,7 +60,7 @@ async function resolveLocalities(
     });
     if (candidates.length === 0) continue;
     resolved.unshift({
-      candidates: isDistrict ? candidates.map(widenToDistrict) : candidates,
+      candidates: isDistrict ? selectDistricts(candidates) : candidates,
       weight: LATER_LOCALITY_WEIGHT,
     });
   }
@@ -85,17 +90,29 @@ async function resolveImpliedLocality(
       };
 }
 
+function getNameShare({ subjectKind, crossStreet, isGuess }: Interpretation): number {
+  if (subjectKind === 'landmark') return WHOLE_QUERY_NAME_SHARE;
+  return crossStreet && isGuess ? GUESSED_INTERSECTION_NAME_SHARE : 1;
+}
+
 async function scoreInterpretation(
   search: Search,
   interpretation: Interpretation,
   typedLocalities: ResolvedLocality[],
 ): Promise<ScoredPlace[]> {
-  const { subject, houseNumber, crossStreet, impliedLocality, requiredNumber } = interpretation;
+  const { subject, houseNumber, crossStreet, impliedLocality, requiredNumber, subjectKind } =
+    interpretation;
   const implied = impliedLocality && (await resolveImpliedLocality(search, interpretation));
   if (implied?.candidates.length === 0 && !houseNumber) return [];
   const localities = implied ? [implied, ...typedLocalities] : typedLocalities;
-  const nameShare = 1 - (implied?.weight ?? 0);
-  const context = { origin: search.origin, houseNumber, localities, nameShare };
+
+  const context = {
+    origin: search.origin,
+    houseNumber,
+    localities,
+    nameShare: getNameShare(interpretation) - (implied?.weight ?? 0),
+    hasRoadType: startsWithRoadType(subject),
+  };
 
   function findPhrase(phrase: string[]): Promise<Candidate[]> {
     return findCandidates(search.database, {
@@ -103,7 +120,11 @@ async function scoreInterpretation(
       focus: getFocus(search, localities),
       ...(crossStreet
         ? { kinds: ['street'], limit: STREET_LIMIT }
-        : { kinds: INDEX_KINDS, limit: PLACE_LIMIT, houseNumber: houseNumber?.value }),
+        : {
+            kinds: subjectKind ? SUBJECT_KINDS[subjectKind] : INDEX_KINDS,
+            limit: PLACE_LIMIT,
+            houseNumber: houseNumber?.value,
+          }),
     });
   }
 
@@ -164,10 +185,8 @@ export async function searchPlaces(
     return places.flat();
   }
 
-  const isGuess = (reading: Interpretation): boolean =>
-    reading.impliedLocality !== undefined && typeof reading.houseNumber?.value !== 'number';
-  const places = await scoreAll(query.interpretations.filter((reading) => !isGuess(reading)));
+  const places = await scoreAll(query.interpretations.filter((reading) => !reading.isGuess));
   if (!places.some(({ score }) => score >= CONVINCING_SCORE))
-    places.push(...(await scoreAll(query.interpretations.filter(isGuess))));
+    places.push(...(await scoreAll(query.interpretations.filter((reading) => reading.isGuess))));
   return describeResults(search, selectResults(places));
 }

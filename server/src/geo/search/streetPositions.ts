@@ -83,7 +83,12 @@ export function findStreetPositions(
     isExactHouse: false,
   });
   const housePositions = number === null ? [] : findHousePosition(street, number);
-  const localityPositions = findLocalityPositions(street, localities);
+  const localityPositions = findLocalityPositions(street, localities).filter((point) =>
+    housePositions.every(
+      ({ location, isExactHouse }) =>
+        !isExactHouse || getDistanceMeters(location, point) > STRETCH_SPACING_METERS,
+    ),
+  );
   const positions = [...housePositions, ...localityPositions.map((point) => toPosition(point))];
   if (localityPositions.length > 0 || housePositions.some(({ bonus }) => bonus > STRETCH_PENALTY))
     return positions;

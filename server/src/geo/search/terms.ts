@@ -1,13 +1,15 @@
 import {
+  AREA_TYPE_WORDS,
   CANONICAL_WORDS,
   OPTIONAL_WORDS,
   QUALIFIER_WORDS,
+  ROAD_TYPE_WORDS,
   STOP_WORDS,
-  TYPE_WORDS,
 } from './lexicon.js';
 
 const MIN_TYPO_TERM_LENGTH = 4;
 const MAX_WORD_LENGTH = 30;
+const TYPE_WEIGHT = 0.05;
 const INITIAL_WEIGHT = 0.2;
 const ORDINAL_SUFFIX = /\b(\d{1,2})(?:e?r[ao]?|[dtvmn][ao])\b|\b(\d)[ao]\b/g;
 
@@ -17,6 +19,7 @@ const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
   [/(?<!c)h/g, ''],
   [/c(?=[ei])|z/g, 's'],
   [/qu(?=[ei])|q|c(?!h)/g, 'k'],
+  [/ch/g, 'c'],
   [/g(?=[ei])/g, 'j'],
   [/v/g, 'b'],
   [/ll|y/g, 'i'],
@@ -33,6 +36,7 @@ export function splitIntoWords(text: string): string[] {
   const words = normalizeText(text)
     .replace(/['’´`]/g, '')
     .replace(/\bu\.? ?h(ab)?\b/g, 'uh')
+    .replace(/\beje vial\b/g, 'eje')
     .replace(ORDINAL_SUFFIX, '$1$2')
     .match(/\p{L}+|\d+/gu);
   return (words ?? []).map((word) => word.slice(0, MAX_WORD_LENGTH));
@@ -61,7 +65,7 @@ export function isNumeric(term: string): boolean {
 }
 
 const TERM_WEIGHTS = new Map([
-  ...TYPE_WORDS.map((word) => [getTerm(word), 0.05] as const),
+  ...[...ROAD_TYPE_WORDS, ...AREA_TYPE_WORDS].map((word) => [getTerm(word), TYPE_WEIGHT] as const),
   ...OPTIONAL_WORDS.map((word) => [getTerm(word), 0.2] as const),
   ...QUALIFIER_WORDS.map((word) => [getTerm(word), 0.5] as const),
 ]);
@@ -72,14 +76,27 @@ export function getTermWeight(term: string): number {
   return TERM_WEIGHTS.get(term) ?? 1;
 }
 
+/** True for a word such as "Calle" or "Colonia", which names nothing by itself. */
+export function isTypeWord(word: string): boolean {
+  return getTermWeight(getTerm(word)) === TYPE_WEIGHT;
+}
+
+export function startsWithRoadType([word = '']: string[]): boolean {
+  return ROAD_TYPE_WORDS.includes(CANONICAL_WORDS.get(word) ?? word);
+}
+
 export function getNameWeight(terms: string[]): number {
   return terms.reduce((total, term) => total + getTermWeight(term), 0);
 }
 
-/** Returns `term` and its one-letter deletions. Two terms one edit apart share such a key. */
+/**
+ * Returns `term` and its one-letter deletions. Two terms one edit apart share such a key. A typo
+ * after a c or g also changes that letter's sound, so the keys merge those sounds.
+ */
 export function getTypoKeys(term: string): string[] {
   if (term.length < MIN_TYPO_TERM_LENGTH - 1 || isNumeric(term)) return [];
-  if (term.length < MIN_TYPO_TERM_LENGTH) return [term];
-  const deletions = [...term].map((_, index) => term.slice(0, index) + term.slice(index + 1));
-  return [...new Set([term, ...deletions])];
+  const key = term.replace(/[ks]/g, 'c').replaceAll('j', 'g');
+  if (key.length < MIN_TYPO_TERM_LENGTH) return [key];
+  const deletions = [...key].map((_, index) => key.slice(0, index) + key.slice(index + 1));
+  return [...new Set([key, ...deletions])];
 }

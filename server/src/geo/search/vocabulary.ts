@@ -6,6 +6,8 @@ const MIN_INNER_PREFIX_LENGTH = 3;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TWO_TYPO_LENGTH = 7;
+/** The number of keys grows with the square of the length. */
+const MAX_TWO_TYPO_LENGTH = 14;
 const MIN_KNOWN_TYPO_LENGTH = 5;
 /** The place count at which a word's rarity levels off. */
 const COMMON_PLACE_COUNT = 20_000;
@@ -53,7 +55,8 @@ function getPrefixes(word: string, isLast: boolean): string[] {
   if (isNumeric(word) || (!isLast && word.length < MIN_INNER_PREFIX_LENGTH)) return [];
   const prefixes = [getPhoneticKey(word)];
   if (/[cgq]u?$/.test(word)) prefixes.push(getPhoneticKey(`${word}e`).slice(0, -1));
-  if (word.endsWith('l')) prefixes.push(getPhoneticKey(`${word}l`));
+  if (word.endsWith('c')) prefixes.push(getPhoneticKey(`${word}h`));
+  if (word.length > 3 && word.endsWith('l')) prefixes.push(getPhoneticKey(`${word}l`));
   return [...new Set(prefixes)];
 }
 
@@ -79,7 +82,8 @@ function allowsTypos(term: string): boolean {
 function getQueryTypoKeys(term: string): string[] {
   if (!allowsTypos(term)) return [];
   const keys = getTypoKeys(term);
-  return term.length < MIN_TWO_TYPO_LENGTH ? keys : keys.flatMap(getTypoKeys);
+  const allowsTwoTypos = term.length >= MIN_TWO_TYPO_LENGTH && term.length <= MAX_TWO_TYPO_LENGTH;
+  return allowsTwoTypos ? keys.flatMap(getTypoKeys) : keys;
 }
 
 async function findTerms(database: Database, words: string[]): Promise<Map<string, number>> {
@@ -114,7 +118,7 @@ function getTypoSimilarity(term: string, indexedTerm: string, isKnown: boolean):
   if (Math.abs(term.length - indexedTerm.length) > 2) return 0;
   const editCount = getEditDistance(term, indexedTerm);
   if (editCount === 1) return isKnown ? 0.7 : 0.9;
-  return editCount === 2 && !isKnown && term.length >= MIN_TWO_TYPO_LENGTH ? 0.7 : 0;
+  return editCount === 2 && !isKnown && term.length >= MIN_TWO_TYPO_LENGTH ? 0.75 : 0;
 }
 
 function createToken(words: string[], index: number, placeCounts: Map<string, number>): Token {
@@ -131,7 +135,8 @@ function createToken(words: string[], index: number, placeCounts: Map<string, nu
   function getSimilarity(indexedTerm: string): number {
     if (indexedTerm === term) return 1;
     if (joinedTerms.includes(indexedTerm)) return 0.95;
-    if (prefixes.some((prefix) => indexedTerm.startsWith(prefix))) return isKnown ? 0.8 : 0.92;
+    const prefixIndex = prefixes.findIndex((prefix) => indexedTerm.startsWith(prefix));
+    if (prefixIndex >= 0) return isKnown || prefixIndex > 0 ? 0.8 : 0.92;
     const compoundSimilarity = compoundTerms.includes(indexedTerm) ? 0.75 : 0;
     return Math.max(compoundSimilarity, getTypoSimilarity(term, indexedTerm, isKnown));
   }
