@@ -1,4 +1,4 @@
-import { expect, pressButton } from '../support/fixtures';
+import { expect, failRoute, pressButton } from '../support/fixtures';
 import { COTURN_SKIP_MESSAGE, IS_COTURN_INSTALLED, recordCalls, test } from '../support/relay';
 import { createAcceptedRide, DRIVER } from '../support/rides';
 import { captureScreen } from './captureScreen';
@@ -69,7 +69,8 @@ test('call screens between two phones', async ({ server, openApp }) => {
 });
 
 test('screens of a call that cannot start', async ({ server, openApp }) => {
-  const page = await openApp({ session: (await createRide(server)).passenger, language: 'es' });
+  const { passenger, trip } = await createRide(server);
+  const page = await openApp({ session: passenger, language: 'es' });
 
   await pressButton(page, 'Llamar');
   await captureCallState(page, 'Llamando…', 'dialing');
@@ -83,9 +84,7 @@ test('screens of a call that cannot start', async ({ server, openApp }) => {
   await captureCallState(page, 'Falta permiso para el micrófono', 'microphone-denied');
   await pressButton(page, 'Cerrar');
 
-  await page.route('**/relay-credentials', (route) =>
-    route.fulfill({ status: 409, json: { code: 'relay_not_configured' } }),
-  );
+  await failRoute(page, `/trips/${trip.id}/relay-credentials`, 409, 'relay_not_configured');
   await pressButton(page, 'Llamar');
   await captureCallState(page, 'Llamadas no disponibles', 'no-relay');
   await pressButton(page, 'Cerrar');

@@ -8,7 +8,7 @@ export const contact = defineTranslations({
       unread_other: '{{count}} sin leer',
       emptyTitle: 'Escríbele a {{name}}',
       notice:
-        'Tu número no se comparte. El chat se cierra al terminar el viaje y soporte puede leerlo si hay un reporte.',
+        'Tu número no se comparte. El chat se cierra al terminar el viaje y soporte puede revisarlo.',
       placeholder: 'Escribe un mensaje',
       send: 'Enviar',
       tooLong_one: 'Es muy largo: sobra {{count}} carácter.',
@@ -98,7 +98,7 @@ export const contact = defineTranslations({
       unread_other: '{{count}} unread',
       emptyTitle: 'Write to {{name}}',
       notice:
-        'Your number is not shared. The chat closes when the trip ends, and support can read it if there is a report.',
+        'Your number is not shared. The chat closes when the trip ends, and support can review it.',
       placeholder: 'Write a message',
       send: 'Send',
       tooLong_one: 'Too long by {{count}} character.',

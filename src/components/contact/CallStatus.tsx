@@ -6,6 +6,10 @@ import type { Call } from '../../store/call/callState';
 import { formatTimer } from '../../utils/format';
 import { Text } from '../ui/Text';
 
+function ElapsedTime({ since }: { since: number }): string {
+  return formatTimer((useServerNow(500) - since) / 1000);
+}
+
 interface CallStatusProps {
   call: Call;
   isCompact?: boolean;
@@ -14,7 +18,6 @@ interface CallStatusProps {
 /** The elapsed time of a connected call; otherwise its phase, or why it ended. */
 export function CallStatus({ call, isCompact }: CallStatusProps): ReactElement {
   const { t } = useTranslation();
-  const now = useServerNow(500);
   const { phase, endReason, connectedAt } = call;
   const status = endReason
     ? t(`contact.call.endTitles.${endReason}`)
@@ -23,7 +26,7 @@ export function CallStatus({ call, isCompact }: CallStatusProps): ReactElement {
 
   return phase === 'connected' && connectedAt !== null ? (
     <Text role="timer" variant={isCompact ? 'figure' : 'figureMedium'} color="onBrand">
-      {formatTimer((now - connectedAt) / 1000)}
+      <ElapsedTime since={connectedAt} />
     </Text>
   ) : (
     <Text

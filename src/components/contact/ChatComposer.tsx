@@ -1,5 +1,6 @@
+import debounce from 'lodash.debounce';
 import { SendHorizontal } from 'lucide-react-native';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { RULES } from '../../api/generated/rules';
@@ -18,17 +19,21 @@ const QUICK_REPLIES = {
 /** A second press of the same quick reply within this time is an accidental double tap. */
 const DOUBLE_TAP_MS = 1000;
 
+function QuickReply({ tripId, text }: { tripId: string; text: string }): ReactElement {
+  const sendReply = useMemo(
+    () =>
+      debounce(() => queueChatMessage(tripId, text), DOUBLE_TAP_MS, {
+        leading: true,
+        trailing: false,
+      }),
+    [tripId, text],
+  );
+  return <Chip label={text} onPress={sendReply} />;
+}
+
 function QuickReplies({ tripId }: { tripId: string }): ReactElement {
   const { t } = useTranslation();
   const party = useAccount().role === 'driver' ? 'driver' : 'passenger';
-  const lastPress = useRef({ text: '', pressedAt: 0 });
-
-  function sendReply(text: string): void {
-    const previousPress = lastPress.current;
-    lastPress.current = { text, pressedAt: Date.now() };
-    if (text !== previousPress.text || Date.now() - previousPress.pressedAt > DOUBLE_TAP_MS)
-      queueChatMessage(tripId, text);
-  }
 
   return (
     <ScrollView
@@ -38,10 +43,9 @@ function QuickReplies({ tripId }: { tripId: string }): ReactElement {
       style={{ marginHorizontal: -SPACING.screen }}
       contentContainerStyle={{ gap: 8, paddingHorizontal: SPACING.screen, paddingBottom: 4 }}
     >
-      {QUICK_REPLIES[party].map((key) => {
-        const text = t(`contact.chat.quickReplies.${key}`);
-        return <Chip key={key} label={text} onPress={() => sendReply(text)} />;
-      })}
+      {QUICK_REPLIES[party].map((key) => (
+        <QuickReply key={key} tripId={tripId} text={t(`contact.chat.quickReplies.${key}`)} />
+      ))}
     </ScrollView>
   );
 }

@@ -4,6 +4,7 @@ import { MessageCircle, MessageCircleOff } from 'lucide-react-native';
 import { useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { markChatMessagesRead } from '../../api/chat';
 import { queryClient } from '../../api/queryClient';
 import { CallButton } from '../../components/contact/CallButton';
@@ -53,6 +54,8 @@ function Conversation({ trip }: { trip: ContactTrip }): ReactElement {
   const lastUnreadMessage = messages.filter(isUnreadMessage).at(-1);
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
+  // The preview of a new message would cover the header.
+  useEffect(() => Toast.hide(), []);
   useReadReceipt(trip.id, lastUnreadMessage?.id);
   useAnnouncement(lastUnreadMessage && `${name}: ${lastUnreadMessage.text}`);
 

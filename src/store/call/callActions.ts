@@ -53,10 +53,12 @@ export function answerCall(): void {
   if (session?.phase === 'incoming') session.accept(session.callId);
 }
 
-/** Declines, cancels or ends the call, whichever its phase calls for. */
+/**
+ * Declines, cancels or ends the call. Its screen stays until `dismissCall`, so that a double tap
+ * does not reach the trip's buttons underneath.
+ */
 export function hangUpCall(): void {
   session?.end('hung_up', session.phase === 'incoming' ? 'declined' : 'hung_up');
-  if (!useCallStore.getState().call?.connectedAt) dismissCall();
 }
 
 export function setCallMuted(isMuted: boolean): void {
