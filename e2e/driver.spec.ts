@@ -28,7 +28,7 @@ async function acceptTrip(server, openApp, { installsClock = false } = {}) {
   });
   const { passenger, trip } = await requestAsNewPassenger(server);
   await pressButton(page, 'Accept');
-  await expect(page.getByText('Pick up at')).toBeVisible();
+  await expect(page.getByText('Pick up')).toBeVisible();
   await setLocation(page, trip.pickup.location);
   return { driver, page, passenger, trip, network };
 }
@@ -88,10 +88,10 @@ test('a trip driven offline survives a restart and uploads with its provisional 
   await network.disconnect();
   await pressButton(page, 'Arrived');
   await pressButton(page, 'Start trip');
-  await expect(page.getByText('Drop off at')).toBeVisible();
+  await expect(page.getByText('Drop off')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText('Drop off at')).toBeVisible();
+  await expect(page.getByText('Drop off')).toBeVisible();
   await setLocation(page, trip.dropoff.location);
   await pressButton(page, 'End trip');
   await expect(page.getByText('Provisional', { exact: true })).toBeVisible();

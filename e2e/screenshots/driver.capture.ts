@@ -109,7 +109,7 @@ test('live trip and collection', async ({ server, openApp }) => {
 
 test('offline trip that was cancelled meanwhile', async ({ server, openApp }) => {
   const { page, passenger, trip, network } = await openAcceptedTrip(server, openApp);
-  await expect(page.getByText('Recoge en')).toBeVisible();
+  await expect(page.getByText('Ya llegué')).toBeVisible();
   await network.disconnect();
   await passenger.api('POST', `/trips/${trip.id}/cancel`);
   await setLocation(page, trip.pickup.location);
@@ -121,6 +121,23 @@ test('offline trip that was cancelled meanwhile', async ({ server, openApp }) =>
   await captureWhenEnabled(page, 'Ya cobré', 'collect-provisional');
   network.reconnect();
   await captureWhenEnabled(page, 'Listo', 'trip-cancelled');
+});
+
+test('changed destination, and a stay there', async ({ server, openApp }) => {
+  const { page, passenger, trip } = await openAcceptedTrip(server, openApp);
+  await setLocation(page, trip.pickup.location);
+  await pressButton(page, 'Ya llegué');
+  await pressButton(page, 'Iniciar viaje');
+  const dropoff = {
+    address: 'Álvaro Obregón 214, Roma Norte',
+    location: { lat: 19.4188, lng: -99.1606 },
+  };
+  const changedTrip = await passenger.api('PUT', `/trips/${trip.id}/destination`, dropoff);
+  await captureWhenEnabled(page, 'Entendido', 'trip-new-destination');
+  await pressButton(page, 'Entendido');
+  await setLocation(page, changedTrip.dropoff.location);
+  await expect(page.getByText('Estás en el destino')).toBeVisible({ timeout: 90_000 });
+  await captureScreen(page, 'driver-trip-at-destination');
 });
 
 test('start PIN', async ({ server, openApp }) => {

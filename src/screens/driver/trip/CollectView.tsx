@@ -8,9 +8,8 @@ import { FareHeadline } from '../../../components/trip/FareHeadline';
 import { Badge } from '../../../components/ui/Badge';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { RowGroup } from '../../../components/ui/Card';
+import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { DetailRow } from '../../../components/ui/Rows';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
@@ -23,7 +22,18 @@ import { formatPesos } from '../../../utils/format';
 /** How long a connected phone waits for the final fare before it falls back to the estimate. */
 const FINAL_FARE_TIMEOUT_MS = 5000;
 
-function ChangeCard({
+function AmountTile({ label, amountMxn }: { label: string; amountMxn: number }): ReactElement {
+  return (
+    <Card accessible className="flex-1 gap-1">
+      <Text variant="label">{label}</Text>
+      <Text variant="figureLarge" numberOfLines={1} adjustsFontSizeToFit>
+        {formatPesos(amountMxn)}
+      </Text>
+    </Card>
+  );
+}
+
+function ChangeTiles({
   banknoteMxn,
   amountMxn,
 }: {
@@ -32,13 +42,13 @@ function ChangeCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <RowGroup>
-      <DetailRow label={t('driver.collect.paysWith')} value={formatPesos(banknoteMxn)} />
-      <DetailRow
+    <View className="flex-row gap-3">
+      <AmountTile label={t('driver.collect.paysWith')} amountMxn={banknoteMxn} />
+      <AmountTile
         label={t(banknoteMxn >= amountMxn ? 'driver.collect.change' : 'driver.collect.shortfall')}
-        value={formatPesos(Math.abs(banknoteMxn - amountMxn))}
+        amountMxn={Math.abs(banknoteMxn - amountMxn)}
       />
-    </RowGroup>
+    </View>
   );
 }
 
@@ -98,7 +108,7 @@ function AmountView({ trip }: { trip: Trip }): ReactElement {
         </>
       )}
       {trip.banknoteMxn !== null && (
-        <ChangeCard banknoteMxn={trip.banknoteMxn} amountMxn={amountMxn} />
+        <ChangeTiles banknoteMxn={trip.banknoteMxn} amountMxn={amountMxn} />
       )}
       <FareBreakdown trip={trip} totalLabel={t('trips.fare.allForYou')} />
       {isConfirmingUnpaid && (

@@ -44,7 +44,7 @@ test('shows the pickup note and the ETA', async () => {
   act(() => applyTrip({ ...trip, driverPosition }));
 
   expect(screen.getByText('Portón verde')).toBeOnTheScreen();
-  expect(screen.getByText('4.88 · 3 min away')).toBeOnTheScreen();
+  expect(screen.getByText('Pick up · 3 min')).toBeOnTheScreen();
 });
 
 describe('steps', () => {

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Coordinates, Trip } from '../../../api/types';
-import { ReportButton } from '../../../components/safety/ReportButton';
 import { Button, type ActionProps } from '../../../components/ui/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { INPUT_DELAY_MS, useHasElapsed } from '../../../hooks/useHasElapsed';
@@ -51,19 +49,18 @@ export function StepActions({ trip }: { trip: Trip }): ReactElement {
   return (
     <>
       <Button {...getStepAction()} isLarge disabled={!acceptsInput} />
-      <View className="flex-row items-center justify-evenly">
-        {trip.status !== 'in_progress' && (
-          <Button
-            label={t('trips.cancelTrip')}
-            variant="dangerLink"
-            className="shrink"
-            requiresConnection
-            disabled={!acceptsInput}
-            onPress={() => setSheet({ name: 'cancel' })}
-          />
-        )}
-        <ReportButton trip={trip} />
-      </View>
+
+      {trip.status !== 'in_progress' && (
+        <Button
+          label={t('trips.cancelTrip')}
+          variant="dangerLink"
+
+          requiresConnection
+          disabled={!acceptsInput}
+          onPress={() => setSheet({ name: 'cancel' })}
+        />
+      )}
+
       {sheet?.name === 'cancel' && <CancelSheet trip={trip} onClose={closeSheet} />}
       {sheet?.name === 'startPin' && trip.requiresStartPin && (
         <StartPinSheet trip={trip} onClose={closeSheet} />

@@ -8,13 +8,17 @@ import { Button, usePressAction } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { useAccount } from '../../../hooks/useAccount';
+import { useServerNow } from '../../../hooks/useServerNow';
 import {
   canNavigateWith,
   openNavigation,
   type NavigationApp,
 } from '../../../services/navigationApps';
+import { useIsConnected } from '../../../store/connection';
 import { FLOATING_SHADOW } from '../../../themes/theme';
+import { formatDuration, formatTimer, joinParts } from '../../../utils/format';
 import { getStopLabel } from '../../../utils/stops';
+import { useLegProgress } from './useLegProgress';
 
 interface MissingApp {
   app: NavigationApp;
@@ -65,6 +69,26 @@ function MissingAppSheet({
   );
 }
 
+/** Names the target, with the time to reach it or the time waited there. */
+function TargetLabel({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const isConnected = useIsConnected();
+  const etaSeconds = useLegProgress(trip)?.etaSeconds ?? null;
+  const label =
+    trip.status === 'arrived' && trip.arrivedAt
+      ? joinParts(t('driver.waiting'), formatTimer((now - Date.parse(trip.arrivedAt)) / 1000))
+      : joinParts(
+          t(trip.status === 'in_progress' ? 'driver.dropOffAt' : 'driver.pickUpAt'),
+          isConnected && etaSeconds !== null && formatDuration(etaSeconds),
+        );
+  return (
+    <Text variant="label" color="accent" maxFontSizeMultiplier={1.2}>
+      {label}
+    </Text>
+  );
+}
+
 interface TargetCardProps {
   trip: Trip;
   /** Called when the driver chooses the built-in map. */
@@ -95,9 +119,7 @@ export function TargetCard({ trip, onUseMap }: TargetCardProps): ReactElement {
     <View className="gap-1.5 rounded-card bg-ink p-4" style={FLOATING_SHADOW}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" color="accent">
-            {t(isInProgress ? 'driver.dropOffAt' : 'driver.pickUpAt')}
-          </Text>
+          <TargetLabel trip={trip} />
           <Text variant="button" color="onInk" numberOfLines={3} maxFontSizeMultiplier={1.2}>
             {getStopLabel(target)}
           </Text>
