@@ -99,6 +99,8 @@ test('live trip and collection', async ({ server, openApp }) => {
   await pressButton(page, 'Terminar viaje');
   await captureWhenEnabled(page, 'Terminar aquí', 'trip-early-end');
   await pressButton(page, 'Seguir con el viaje');
+  // Without fixes meanwhile, the server routes the gap instead of discarding a jump.
+  await setLocation(page, null);
   await server.advanceClock(trip.estimateDurationSeconds);
   await setLocation(page, trip.dropoff.location);
   await pressButton(page, 'Terminar viaje');

@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expectRefusal, expectSuccess } from '../support/clients.js';
-import { createArrivedRide, createPassenger, getTrip } from '../support/rides.js';
+import { encodePolyline } from '../../src/geo/coordinates.js';
+import { expectRefusal, expectSuccess, waitUntil } from '../support/clients.js';
+import {
+  createArrivedRide,
+  createPassenger,
+  getPointNearPickup,
+  getTrip,
+} from '../support/rides.js';
 import { useTestServer } from '../support/testServer.js';
+
+const BLOCKED_QUERIES_SQL =
+  "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 
 const server = useTestServer();
 
@@ -61,4 +70,19 @@ test('accepts no_show after waiting 300 s', async () => {
   const trip = await expectSuccess(ride.postTransition('cancelled_driver', { reason: 'no_show' }));
 
   assert.equal(trip.cancelReason, 'no_show');
+});
+
+test('starts on the route to a destination that changes during the start', async () => {
+  const ride = await createArrivedRide(server);
+  const { database } = server.context;
+  const routePolyline = encodePolyline([getPointNearPickup(0), getPointNearPickup(2000)]);
+
+  const { start } = await database.runTransaction(async (transaction) => {
+    await database.Trip.update({ routePolyline }, { where: { id: ride.tripId }, transaction });
+    const request = ride.postTransition('in_progress');
+    await waitUntil(async () => (await database.query(BLOCKED_QUERIES_SQL)).length > 0);
+    return { start: request };
+  });
+
+  assert.equal((await expectSuccess(start)).legPolyline, routePolyline);
 });

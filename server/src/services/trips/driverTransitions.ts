@@ -53,10 +53,7 @@ async function prepareChanges(
       return { leg: null };
     case 'in_progress':
       await verifyStartPin(context, trip, transition.startPin);
-      return {
-        startPin: null,
-        leg: { polyline: trip.routePolyline, durationSeconds: trip.estimateDurationSeconds },
-      };
+      return { startPin: null };
     case 'completed':
       return calculateCompletion(context, trip, occurredAt, transition.location ?? null);
     case 'cancelled_driver':
@@ -133,6 +130,13 @@ async function applyTransitionOnce(
   return context.database.runTransaction(async (transaction) => {
     const lockedTrip = await getTrip(context, tripId, transaction);
     if (await isNewTransition(context, lockedTrip, transition, transaction)) {
+      // Read under the lock, since the passenger may have changed the destination meanwhile.
+      if (status === 'in_progress') {
+        changes.leg = {
+          polyline: lockedTrip.routePolyline,
+          durationSeconds: lockedTrip.estimateDurationSeconds,
+        };
+      }
       await applyTransition(
         context,
         lockedTrip,

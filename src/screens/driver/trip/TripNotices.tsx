@@ -1,4 +1,4 @@
-import { Flag, KeyRound, Signpost } from 'lucide-react-native';
+import { KeyRound, MapPinCheck, Signpost } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../api/types';
@@ -30,7 +30,7 @@ export function TripNotices({ trip }: { trip: Trip }): ReactElement {
         />
       )}
       {trip.status === 'in_progress' && isStayingAtDestination && (
-        <Banner tone="primary" icon={Flag} message={t('driver.atDestination')} />
+        <Banner tone="primary" icon={MapPinCheck} message={t('driver.atDestination')} />
       )}
       {trip.status === 'arrived' && trip.requiresStartPin && (
         <Banner
