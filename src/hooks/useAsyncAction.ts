@@ -2,7 +2,10 @@ import { useRef, useState } from 'react';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../utils/errorMessage';
 
-export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+export function showToast(
+  message: string,
+  type: 'success' | 'error' | 'message' = 'success',
+): void {
   Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 3000 });
 }
 

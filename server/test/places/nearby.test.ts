@@ -70,3 +70,11 @@ test('refuses an eleventh question about women drivers', async () => {
 
   await expectRefusal(passenger.get(`/nearby/women-drivers?${QUERY}`), 429, 'rate_limited');
 });
+
+test('shows one car for two drivers in one cell', async () => {
+  await createOnlineDriver(server);
+  await createOnlineDriver(server);
+  const passenger = await createPassenger(server);
+
+  assert.equal((await expectSuccess(passenger.get(`/nearby/cars?${QUERY}`))).cars.length, 1);
+});

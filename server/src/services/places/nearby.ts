@@ -17,7 +17,7 @@ const getWomenQueryLimiter = defineInstanceState(
   () => new RateLimiterMemory({ points: 10, duration: 300 }),
 );
 
-/** Returns anonymous cars at coarse positions. The ETA uses those too, so it reveals nothing finer. */
+/** Returns one anonymous car for each grid cell. The ETA uses the cell too, so it reveals no more. */
 export async function findNearbyCars(
   context: Context,
   passengerId: string,
@@ -29,11 +29,17 @@ export async function findNearbyCars(
     womenOnly: false,
     excludedDriverIds: [],
   });
-  const cars = candidates.slice(0, MAX_CAR_COUNT).map(({ location, heading }) => ({
-    location: snapToGrid(location, CAR_CELL_DEGREES),
-    heading:
-      heading === null ? null : Math.floor(heading / HEADING_STEP_DEGREES) * HEADING_STEP_DEGREES,
-  }));
+  const cars = candidates
+    .map(({ location, heading }) => ({
+      location: snapToGrid(location, CAR_CELL_DEGREES),
+      heading:
+        heading === null ? null : Math.floor(heading / HEADING_STEP_DEGREES) * HEADING_STEP_DEGREES,
+    }))
+    .filter(
+      ({ location }, index, allCars) =>
+        allCars.findIndex((car) => getDistanceMeters(car.location, location) === 0) === index,
+    )
+    .slice(0, MAX_CAR_COUNT);
   const [nearestCar] = cars;
   return {
     cars,
