@@ -109,6 +109,7 @@ test("the driver's safety sheet and rating", async ({ server, openApp }) => {
   await captureScreen(page, 'safety-sheet-driver');
   await pressButton(page, 'Cerrar');
   await pressButton(page, 'Terminar viaje');
+  await pressButton(page, 'Terminar aquí');
   await expect.poll(() => ride.driver.api('GET', '/me/live')).toMatchObject({ trip: null });
   await ride.driver.api('POST', `/trips/${ride.trip.id}/payment`, {
     status: 'collected',

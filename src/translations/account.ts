@@ -19,7 +19,7 @@ export const account = defineTranslations({
     privacy: 'Privacidad',
     privacyNotice: 'Aviso de privacidad',
     export: 'Descargar mis datos',
-    exportHint: 'Tu perfil, viajes y mensajes en un archivo.',
+    exportHint: 'Perfil, viajes y mensajes.',
     exportFileName: 'parejo-mis-datos.json',
     review: {
       warning: 'Si cambias tu nombre, foto o género, revisaremos tu solicitud otra vez.',
@@ -85,7 +85,7 @@ export const account = defineTranslations({
     privacy: 'Privacy',
     privacyNotice: 'Privacy notice',
     export: 'Download my data',
-    exportHint: 'Your profile, trips and messages in one file.',
+    exportHint: 'Profile, trips and messages.',
     exportFileName: 'parejo-my-data.json',
     review: {
       warning: 'If you change your name, photo or gender, we will review your application again.',

@@ -2,13 +2,13 @@ import { Camera, Lock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { RULES } from '../../api/generated/rules';
 import type { Account, Gender } from '../../api/types';
 import type { LocalImage } from '../../api/upload';
 import { pickProfilePhoto } from '../../services/imagePicker';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
+import { usePressAction } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ChoiceChips } from '../ui/Choices';
 import { FormField } from '../ui/FormField';
@@ -30,10 +30,11 @@ export interface ProfileValues {
 interface ProfileFieldsProps {
   control: Control<ProfileValues>;
   account: Account;
-  isPhotoRequired?: boolean;
+  /** The role being chosen, during profile setup. */
+  newRole?: Account['role'];
 }
 
-function PhotoField({ control, account, isPhotoRequired }: ProfileFieldsProps): ReactElement {
+function PhotoField({ control, account, newRole }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -41,32 +42,34 @@ function PhotoField({ control, account, isPhotoRequired }: ProfileFieldsProps): 
   } = useController({
     control,
     name: 'photo',
-    rules: { required: isPhotoRequired && !account.photoUrl && t('auth.photoRequired') },
+    rules: { required: newRole === 'driver' && !account.photoUrl && t('auth.photoRequired') },
   });
   const photoUrl = value?.uri ?? account.photoUrl;
-
-  async function pickPhoto(): Promise<void> {
-    const photo = await pickProfilePhoto();
-    if (photo) onChange(photo);
-  }
-
+  const label = t(photoUrl ? 'auth.changePhoto' : 'auth.addPhoto');
+  const { pressableProps } = usePressAction({
+    label,
+    async onPress() {
+      const photo = await pickProfilePhoto();
+      if (photo) onChange(photo);
+    },
+  });
   return (
-    <View className="items-center pt-2">
-      {photoUrl ? (
-        <Avatar name={account.name} photoUrl={photoUrl} size={PHOTO_SIZE} />
-      ) : (
-        <View
-          className="items-center justify-center rounded-full bg-primaryMuted"
-          style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}
-        >
-          <Icon icon={Camera} size={40} color="primary" />
-        </View>
-      )}
-      <Button
-        label={t(photoUrl ? 'auth.changePhoto' : 'auth.addPhoto')}
-        variant="link"
-        onPress={pickPhoto}
-      />
+    <View className="items-center gap-1.5 pt-2">
+      <Pressable {...pressableProps} className="items-center gap-2.5 active:opacity-60">
+        {photoUrl ? (
+          <Avatar name={account.name} photoUrl={photoUrl} size={PHOTO_SIZE} />
+        ) : (
+          <View
+            className="items-center justify-center rounded-full bg-primaryMuted"
+            style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}
+          >
+            <Icon icon={Camera} size={40} color="primary" />
+          </View>
+        )}
+        <Text variant="bodyStrong" color="primary">
+          {label}
+        </Text>
+      </Pressable>
       <FieldError message={fieldState.error?.message} />
     </View>
   );
@@ -75,7 +78,8 @@ function PhotoField({ control, account, isPhotoRequired }: ProfileFieldsProps): 
 /** The photo, name and gender, for profile setup and editing. */
 export function ProfileFields(props: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, account } = props;
+  const { control, account, newRole } = props;
+  const isPassenger = (newRole ?? account.role) === 'passenger';
   return (
     <>
       <PhotoField {...props} />
@@ -113,7 +117,7 @@ export function ProfileFields(props: ProfileFieldsProps): ReactElement {
                 />
                 <FieldError message={fieldState.error?.message} />
                 <Text variant="caption" color="foregroundMuted">
-                  {t('auth.genderHint')}
+                  {t('auth.genderHint')} {isPassenger && t('account.genderLockedHint')}
                 </Text>
               </>
             )}

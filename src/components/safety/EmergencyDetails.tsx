@@ -8,6 +8,7 @@ import { useServices } from '../../services/AppServices';
 import { usePositionStore } from '../../store/trip';
 import { formatTime } from '../../utils/dates';
 import { formatVehicle } from '../../utils/format';
+import { getDistanceMeters } from '../../utils/geometry';
 import { resolveWithin } from '../../utils/resolveWithin';
 import { getStopLabel, toStop } from '../../utils/stops';
 import { Plate } from '../trip/PersonRow';
@@ -15,6 +16,7 @@ import { Card, Divider } from '../ui/Card';
 import { Text } from '../ui/Text';
 
 const FIX_INTERVAL_MS = 8000;
+const MAX_ADDRESS_DISTANCE_METERS = 150;
 
 /** The phone's location, or null without permission or a fix. It needs no connection. */
 function usePhoneLocation(): Coordinates | null {
@@ -28,13 +30,16 @@ function usePhoneLocation(): Coordinates | null {
   return data?.location ?? null;
 }
 
+/** While the next lookup is pending, the previous address shows only if it is still close by. */
 function useAddress(location: Coordinates | null): string | null {
   const { data } = useQuery({
     queryKey: ['emergencyAddress', location],
-    queryFn: location ? () => reverseGeocode(location) : skipToken,
+    queryFn: location ? async () => ({ ...(await reverseGeocode(location)), location }) : skipToken,
     placeholderData: keepPreviousData,
   });
-  return data?.place ? toStop(data.place).address : null;
+  if (!location || !data?.place) return null;
+  const isNearby = getDistanceMeters(data.location, location) <= MAX_ADDRESS_DISTANCE_METERS;
+  return isNearby ? toStop(data.place).address : null;
 }
 
 /** The one place that shows coordinates: without a connection they are all that 911 can be told. */

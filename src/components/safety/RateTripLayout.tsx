@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { dismissTrip, useTripStore } from '../../store/trip';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -18,6 +19,8 @@ export function RateTripLayout({ tripId, question, children }: RateTripLayoutPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, status } = useAccount();
+  // The comment field is low on the screen, so `children` yield their space to it while typing.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isLarge = role === 'driver';
   const canRate = status === 'active';
 
@@ -41,7 +44,7 @@ export function RateTripLayout({ tripId, question, children }: RateTripLayoutPro
         )
       }
     >
-      {children}
+      {!isKeyboardVisible && children}
       {canRate && (
         <>
           <Text variant="heading" className="-mb-2 pt-1 text-center">

@@ -28,7 +28,7 @@ export function SafetyButton({
         <Pressable
           role="button"
           onPress={openSheet}
-          className="min-h-12 flex-row items-center gap-2 rounded-full bg-surface px-4 active:opacity-75"
+          className="min-h-12 flex-row items-center gap-2 rounded-full border border-border bg-surface px-4 active:opacity-75"
           style={FLOATING_SHADOW}
         >
           <Icon icon={ShieldAlert} color="danger" />

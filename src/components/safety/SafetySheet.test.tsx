@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useFakeLocationStore } from '../../../dev/FakeLocationService';
 import { usePositionStore } from '../../store/trip';
 import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip, DROPOFF_LOCATION, getTimestamp } from '../../test/fixtures';
+import {
+  buildPassenger,
+  buildTrip,
+  DROPOFF_LOCATION,
+  getTimestamp,
+  PICKUP_LOCATION,
+} from '../../test/fixtures';
 import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
 import { buildReport } from '../../test/reports';
 import { SafetyButton } from './SafetyButton';
@@ -30,6 +36,21 @@ test("shows the address of the phone's location", async () => {
   await openSheet();
 
   expect(await screen.findByText('Av. México 12, Condesa')).toBeOnTheScreen();
+});
+
+test('drops an address that the car has left behind while its next lookup is pending', async () => {
+  const moveCar = (location) =>
+    usePositionStore.setState({ position: { location, recordedAt: getTimestamp() } });
+  useFakeLocationStore.setState({ location: null });
+  moveCar(PICKUP_LOCATION);
+  stubRoute('GET /places/reverse', { place: { name: 'Av. México 12', area: null } });
+  await openSheet();
+  await screen.findByText('Av. México 12');
+  stubRoute('GET /places/reverse', () => new Promise(() => undefined));
+
+  act(() => moveCar(DROPOFF_LOCATION));
+
+  expect(screen.queryByText('Av. México 12')).toBeNull();
 });
 
 test('shows the plate, car and coordinates offline', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CircleCheck, Flag, Phone, Siren } from 'lucide-react-native';
+import { CircleCheck, Flag, Phone, Siren, WifiOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertSupport } from '../../api/reports';
@@ -20,21 +20,30 @@ function AlertSupportRow({ tripId }: { tripId: string }): ReactElement {
   const isConnected = useIsConnected();
   const isAlerted = useHasOpenReport(tripId, 'safety_alert');
   useAnnouncement(isAlerted ? t('safety.sheet.alerted') : null);
-  return isAlerted ? (
-    <ListRow
-      icon={CircleCheck}
-      title={t('safety.sheet.alerted')}
-      subtitle={t('safety.sheet.alertedHint')}
-    />
-  ) : (
+  if (isAlerted) {
+    return (
+      <ListRow
+        icon={CircleCheck}
+        title={t('safety.sheet.alerted')}
+        subtitle={t('safety.sheet.alertedHint')}
+      />
+    );
+  }
+  return isConnected ? (
     <ListRow
       icon={Siren}
       tone="danger"
       title={t('safety.sheet.alert')}
-      subtitle={t(isConnected ? 'safety.sheet.alertHint' : 'safety.sheet.alertOffline')}
+      subtitle={t('safety.sheet.alertHint')}
       trailing={null}
-      requiresConnection
       onPress={async () => cacheReport(await alertSupport(tripId))}
+    />
+  ) : (
+    <ListRow
+      icon={WifiOff}
+      tone="neutral"
+      title={t('safety.sheet.alert')}
+      subtitle={t('safety.sheet.alertOffline')}
     />
   );
 }

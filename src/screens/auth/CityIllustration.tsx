@@ -10,15 +10,28 @@ const STREET_OFFSETS = Array.from(
 const STREETS = STREET_OFFSETS.map((offset) => `M${offset} -170V700M-170 ${offset}H600`).join('');
 const AVENUES = 'M-170 330H600M-170 118H600M150 -170V700M324 -170V700M-60 420L460 -20';
 
-/** A street grid with a ride under way. */
-export function CityIllustration(): ReactElement {
-  const { accent, brand, onBrand } = useColors();
+/** Fills its parent as a background. */
+export function StreetGrid(): ReactElement {
+  const { onBrand } = useColors();
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%" viewBox="0 0 390 500" preserveAspectRatio="xMidYMid slice">
         <G transform="rotate(-11 195 250)">
           <Path d={STREETS} stroke={onBrand} strokeOpacity={0.07} strokeWidth={1.5} fill="none" />
           <Path d={AVENUES} stroke={onBrand} strokeOpacity={0.07} strokeWidth={7} fill="none" />
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+/** A ride under way, scaled to the height that the sign-in sheet leaves. */
+export function RideIllustration(): ReactElement {
+  const { accent, brand, onBrand } = useColors();
+  return (
+    <View aria-hidden className="mb-7 flex-1">
+      <Svg width="100%" height="100%" viewBox="24 145 342 280" style={{ position: 'absolute' }}>
+        <G transform="rotate(-11 195 250)">
           <Path
             d="M78 368H150V262H300V206"
             stroke={accent}

@@ -56,17 +56,18 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
             disabled={code.length < RULES.signInCodeLength || verification.isPending}
             onPress={() => verification.mutate({ phone, code })}
           />
-          <Button
-            label={
-              resendSeconds > 0
-                ? t('auth.resendIn', { time: formatTimer(resendSeconds) })
-                : t('auth.resend')
-            }
-            variant="link"
-            requiresConnection
-            disabled={resendSeconds > 0}
-            onPress={resendCode}
-          />
+          {resendSeconds > 0 ? (
+            <Text color="foregroundMuted" className="py-[11px] text-center">
+              {t('auth.resendIn', { time: formatTimer(resendSeconds) })}
+            </Text>
+          ) : (
+            <Button
+              label={t('auth.resend')}
+              variant="link"
+              requiresConnection
+              onPress={resendCode}
+            />
+          )}
         </>
       }
     >

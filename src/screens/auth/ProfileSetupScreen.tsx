@@ -27,7 +27,7 @@ export function ProfileSetupScreen({ route }: ScreenProps<'ProfileSetup'>): Reac
       title={t('auth.profileTitle')}
       footer={<Button label={t('common.next')} requiresConnection onPress={saveProfile} />}
     >
-      <ProfileFields control={control} account={account} isPhotoRequired={role === 'driver'} />
+      <ProfileFields control={control} account={account} newRole={role} />
     </Screen>
   );
 }

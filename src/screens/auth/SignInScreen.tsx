@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestCode } from '../../api/auth';
 import { OfflineBanner } from '../../components/ui/Banner';
@@ -15,13 +15,18 @@ import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/types';
 import { SPACING, useColors } from '../../themes/theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { CityIllustration } from './CityIllustration';
+import { RideIllustration, StreetGrid } from './CityIllustration';
 import { LanguageToggle } from './LanguageToggle';
 import { PrivacyNoticeLink } from './PrivacyNoticeLink';
+
+/** On a narrower phone the headline's second line wraps at title size. */
+const TITLE_MIN_WIDTH = 385;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < TITLE_MIN_WIDTH;
+  const formRef = useRef<ScrollView>(null);
   const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: '' } });
 
   const submitPhone = handleSubmit(async (values) => {
@@ -42,14 +47,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         className="-mb-7 flex-1 overflow-hidden px-6"
         style={{ paddingTop: top + 20, minHeight: top + 100 }}
       >
-        <CityIllustration />
+        <StreetGrid />
         <View className="flex-row items-center justify-between">
           <Logo color="onBrand" />
           <LanguageToggle />
         </View>
+        <RideIllustration />
       </View>
       <View className="shrink rounded-t-sheet bg-background pt-3">
         <ScrollView
+          ref={formRef}
+          // When the keyboard shrinks the sheet, the field and its button stay in view.
+          onLayout={() => formRef.current?.scrollToEnd({ animated: false })}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             gap: SPACING.stack,
@@ -58,7 +67,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           }}
         >
           <OfflineBanner />
-          <Text variant="title">{t('auth.headline')}</Text>
+          <Text variant={isNarrow ? 'heading' : 'title'}>{t('auth.headline')}</Text>
           <Text color="foregroundMuted">{t('auth.intro')}</Text>
           <FormField
             control={control}
@@ -69,7 +78,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             keyboardType="phone-pad"
             autoComplete="tel"
             maxLength={24}
-            placeholder="55 1234 5678"
+            placeholder={t('auth.phoneHint')}
             leading={
               <Text variant="figureMedium" color="foregroundMuted">
                 +52
