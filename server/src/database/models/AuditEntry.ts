@@ -22,6 +22,8 @@ export interface AuditEntry extends Row<AuditEntry> {
   agentId: string;
   /** The person affected, or null for a change of operator settings. */
   subjectId: string | null;
+  /** The other party of a trip, for an action that affects both. */
+  counterpartId: string | null;
   action: AuditAction;
   details: AuditDetails;
   createdAt: Date;
@@ -34,6 +36,7 @@ export function defineAuditEntry(sequelize: Sequelize): ModelStatic<AuditEntry> 
       id: defineIdColumn(),
       agentId: DataTypes.UUID,
       subjectId: DataTypes.UUID,
+      counterpartId: DataTypes.UUID,
       action: DataTypes.TEXT,
       details: DataTypes.JSONB,
       createdAt: DataTypes.DATE,

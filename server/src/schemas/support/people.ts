@@ -1,0 +1,94 @@
+import { z } from '@hono/zod-openapi';
+import { RULES } from '../../config/rules.js';
+import { AUDIT_ACTIONS } from '../../database/models/AuditEntry.js';
+import { IMAGE_KINDS } from '../../database/models/Image.js';
+import {
+  AccountSchema,
+  DriverStateSchema,
+  GenderSchema,
+  RoleSchema,
+  VehicleSchema,
+} from '../account.js';
+import { allowNull, createTextSchema, PageQuerySchema, TimestampSchema } from '../common.js';
+
+export const ReasonSchema = createTextSchema(RULES.maxReasonLength);
+
+const DriverSummarySchema = z.object({
+  applicationStatus: DriverStateSchema.shape.applicationStatus,
+  submittedAt: TimestampSchema,
+  vehicle: VehicleSchema,
+  online: z.boolean(),
+  lastSeenAt: TimestampSchema.nullable(),
+});
+
+export const PersonSummarySchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string().nullable().describe('Null before profile setup and after deletion.'),
+    phone: z.string().nullable().describe('Null after deletion.'),
+    gender: allowNull(GenderSchema),
+    role: allowNull(RoleSchema),
+    status: AccountSchema.shape.status,
+    photoUrl: z.string().nullable(),
+    ratingAverage: z.number().nullable(),
+    driver: allowNull(DriverSummarySchema).describe('Null until a driver has applied.'),
+  })
+  .openapi('PersonSummary');
+
+const RevisionSchema = z
+  .string()
+  .max(64)
+  .describe('Changes with anything that an agent reviews. A decision must quote it.');
+
+export const ApplicationReviewSchema = z
+  .object({
+    revision: RevisionSchema,
+    licenceNo: z.string(),
+    rejectReason: z.string().nullable(),
+    images: z.array(z.object({ kind: z.enum(IMAGE_KINDS), url: z.string() })),
+  })
+  .openapi('ApplicationReview');
+
+export const PersonSchema = z
+  .object({
+    ...PersonSummarySchema.shape,
+    ratingCount: z.int(),
+    suspensionReason: z.string().nullable(),
+    createdAt: TimestampSchema,
+    application: allowNull(ApplicationReviewSchema),
+  })
+  .openapi('Person');
+
+export const PeopleQuerySchema = PageQuerySchema.extend({
+  search: createTextSchema(RULES.maxNameLength, 0)
+    .optional()
+    .describe('Part of a name, a phone number or a plate.'),
+});
+
+export const ApplicationDecisionSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('approved'), revision: RevisionSchema }),
+  z.object({ status: z.literal('rejected'), revision: RevisionSchema, reason: ReasonSchema }),
+]);
+
+export const AuditQuerySchema = PageQuerySchema.extend({
+  personId: z.uuid().optional().describe('Only actions that affected or were taken by this person.'),
+});
+
+export const AuditEntrySchema = z
+  .object({
+    id: z.uuid(),
+    action: z.enum(AUDIT_ACTIONS),
+    agentName: z.string().nullable(),
+    subject: allowNull(z.object({ id: z.uuid(), name: z.string().nullable() })),
+    details: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+    createdAt: TimestampSchema,
+  })
+  .openapi('AuditEntry');
+
+export type PersonSummary = z.infer<typeof PersonSummarySchema>;
+export type PersonView = z.infer<typeof PersonSchema>;
+export type ApplicationReview = z.infer<typeof ApplicationReviewSchema>;
+export type PeopleQuery = z.infer<typeof PeopleQuerySchema>;
+export type ApplicationDecision = z.infer<typeof ApplicationDecisionSchema>;
+export type AuditQuery = z.infer<typeof AuditQuerySchema>;
+export type AuditEntryView = z.infer<typeof AuditEntrySchema>;
