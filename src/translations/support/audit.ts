@@ -1,0 +1,48 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const audit = defineTranslations({
+es: {
+title: "Bitácora",
+summary: "Todo lo que ha hecho soporte",
+emptyTitle: "Aún no hay movimientos",
+emptyMessage: "Cada acción de soporte queda aquí, con quién la hizo y cuándo.",
+emptyForPerson: "Soporte no ha hecho cambios en esta cuenta.",
+byAgent: "Por {{name}}",
+change: "De {{previousValue}} a {{value}}",
+payment: "{{amount}}, cubre hasta el {{date}}",
+actions: {
+application_approved: "Solicitud aprobada",
+application_rejected: "Solicitud rechazada",
+user_suspended: "Suspensión",
+user_reinstated: "Reactivación",
+gender_changed: "Cambio de género",
+payment_recorded: "Pago registrado",
+report_resolved: "Reporte resuelto",
+trip_closed: "Viaje cerrado",
+fare_voided: "Tarifa anulada",
+settings_changed: "Cambio de ajustes",
+},
+},
+en: {
+title: "Audit log",
+summary: "Everything that support has done",
+emptyTitle: "No actions yet",
+emptyMessage: "Every support action is kept here, with who took it and when.",
+emptyForPerson: "Support has not acted on this account.",
+byAgent: "By {{name}}",
+change: "From {{previousValue}} to {{value}}",
+payment: "{{amount}}, paid through {{date}}",
+actions: {
+application_approved: "Application approved",
+application_rejected: "Application rejected",
+user_suspended: "Suspension",
+user_reinstated: "Reinstatement",
+gender_changed: "Gender change",
+payment_recorded: "Payment recorded",
+report_resolved: "Report resolved",
+trip_closed: "Trip closed",
+fare_voided: "Fare voided",
+settings_changed: "Settings change",
+},
+},
+});

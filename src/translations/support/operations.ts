@@ -1,0 +1,38 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const operations = defineTranslations({
+es: {
+stuckTrips_one: "{{count}} viaje se quedó sin señal.",
+stuckTrips_other: "{{count}} viajes se quedaron sin señal.",
+review: "Revisar",
+onlineDrivers: "Autos en línea",
+silentDrivers: "{{count}} sin señal",
+liveTrips: "Viajes en curso",
+map: "Mapa de los autos en línea",
+noDriversTitle: "Nadie está en línea",
+noDriversMessage: "Quien se conecte para conducir aparecerá aquí.",
+fareTotal: "Total de tarifas",
+completed: "Viajes completados",
+cancelled: "Cancelados",
+noDriver: "Sin conductor",
+highFares: "Tarifas altas",
+highFaresToday: "{{count}} hoy",
+},
+en: {
+stuckTrips_one: "{{count}} trip has lost its signal.",
+stuckTrips_other: "{{count}} trips have lost their signal.",
+review: "Review",
+onlineDrivers: "Online drivers",
+silentDrivers: "{{count}} without signal",
+liveTrips: "Live trips",
+map: "Map of the online drivers",
+noDriversTitle: "Nobody is online",
+noDriversMessage: "Drivers show here when they go online.",
+fareTotal: "Total fares",
+completed: "Completed trips",
+cancelled: "Cancelled",
+noDriver: "No driver",
+highFares: "High fares",
+highFaresToday: "{{count}} today",
+},
+});

@@ -1,0 +1,78 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const reports = defineTranslations({
+es: {
+open: "Abiertos",
+resolved: "Resueltos",
+title: "Reporte",
+emptyTitles: {
+open: "No hay reportes abiertos",
+resolved: "Aún no hay reportes resueltos",
+},
+emptyMessages: {
+open: "Los nuevos aparecen aquí al momento, con los de seguridad arriba.",
+resolved: "Aquí quedan los reportes cerrados, con su nota.",
+},
+categories: {
+safety: "Seguridad",
+route: "Ruta",
+fare: "Tarifa",
+conduct: "Conducta",
+vehicle: "Vehículo",
+other: "Otro",
+},
+sources: {
+safety_alert: "Pidió ayuda con la alerta de seguridad.",
+unpaid_fare: "Marcó que no le pagaron el viaje.",
+stuck_trip: "Pide cerrar un viaje que se quedó sin señal.",
+started_after_cancellation: "Inició sin conexión un viaje que ya estaba cancelado.",
+},
+noText: "Reporte sin comentario.",
+liveTrip: "viaje en curso",
+tripOf: "viaje del {{date}}",
+viewLive: "Ver viaje en vivo",
+reporter: "Reportó",
+resolve: "Resolver reporte",
+note: "Nota de resolución",
+noteHint: "Quien reportó leerá esta nota. La otra persona no ve el reporte.",
+resolvedToast: "Reporte resuelto.",
+resolvedLabel: "Resuelto",
+},
+en: {
+open: "Open",
+resolved: "Resolved",
+title: "Report",
+emptyTitles: {
+open: "No open reports",
+resolved: "No resolved reports yet",
+},
+emptyMessages: {
+open: "New ones show here at once, with safety reports on top.",
+resolved: "Closed reports stay here with their note.",
+},
+categories: {
+safety: "Safety",
+route: "Route",
+fare: "Fare",
+conduct: "Conduct",
+vehicle: "Vehicle",
+other: "Other",
+},
+sources: {
+safety_alert: "Asked for help with the safety alert.",
+unpaid_fare: "Marked the trip as not paid.",
+stuck_trip: "Asks to close a trip that lost its signal.",
+started_after_cancellation: "Started a trip offline after it had been cancelled.",
+},
+noText: "Report without a comment.",
+liveTrip: "trip in progress",
+tripOf: "trip of {{date}}",
+viewLive: "View live trip",
+reporter: "Reporter",
+resolve: "Resolve report",
+note: "Resolution note",
+noteHint: "The reporter will read this note. The other person never sees the report.",
+resolvedToast: "Report resolved.",
+resolvedLabel: "Resolved",
+},
+});
