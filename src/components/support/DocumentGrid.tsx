@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Person } from '../../api/support';
-import type { Schemas } from '../../api/types';
 import { useImageSource } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export type ImageKind = 'photo' | Schemas['ApplicationReview']['documents'][number]['kind'];
+export type ImageKind = 'photo' | Person['documents'][number]['kind'];
 
 const IMAGE_KINDS: ImageKind[] = ['licence', 'ine', 'registration', 'insurance', 'photo'];
 
@@ -51,7 +50,7 @@ function DocumentTile({ kind, url }: { kind: ImageKind; url: string | null }): R
 
 /** Thumbnails of an applicant's documents and photo. A missing one keeps its tile, so that it is noticed. */
 export function DocumentGrid({ person }: { person: Person }): ReactElement {
-  const images = [{ kind: 'photo', url: person.photoUrl }, ...(person.application?.documents ?? [])];
+  const images = [{ kind: 'photo', url: person.photoUrl }, ...person.documents];
   return (
     <View className="flex-row flex-wrap justify-between gap-y-3">
       {IMAGE_KINDS.map((kind) => (

@@ -78,14 +78,14 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
             title={t('support.people.trips')}
             onPress={() => navigation.navigate('SupportPersonTrips', { personId })}
           />
-          {driver && (
+          {(driver !== null || person.documents.length > 0) && (
             <ListRow
               icon={IdCard}
               title={t('support.people.application')}
-              subtitle={joinParts(
+              subtitle={driver && joinParts(
                 t(`support.applications.statuses.${driver.applicationStatus}`),
-                !isDeleted && formatVehicle(driver.vehicle),
-                !isDeleted && driver.vehicle.plate,
+                formatVehicle(driver.vehicle),
+                driver.vehicle.plate,
               )}
               onPress={() => navigation.navigate('SupportApplication', { personId })}
             />
@@ -101,7 +101,7 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
           )}
         </RowGroup>
       )}
-      {driver && !isDeleted && <AgentSubscriptionCard driverId={personId} />}
+      {driver && <AgentSubscriptionCard driverId={personId} />}
       <SuspensionButton person={person} />
       {isChangingGender && <GenderSheet person={person} onClose={() => setIsChangingGender(false)} />}
     </View>

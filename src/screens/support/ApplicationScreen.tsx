@@ -32,7 +32,7 @@ function DecisionBanner({ person }: { person: Person }): ReactElement | null {
 function ApplicationDetails({ person }: { person: Person }): ReactElement | null {
   const { t } = useTranslation();
   const { driver, application, gender } = person;
-  if (!driver || !application || person.status === 'deleted') return null;
+  if (!driver || !application) return null;
   return (
     <RowGroup>
       {gender && <DetailRow label={t('support.people.gender')} value={t(`common.genders.${gender}`)} />}
@@ -52,8 +52,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'SupportApp
   // A cached copy may be outdated, so the review starts at the first revision fetched for this screen.
   const isUnderReview =
     query.isFetchedAfterMount &&
-    applicant?.driver?.applicationStatus === 'submitted' &&
-    applicant.status !== 'deleted';
+    applicant?.driver?.applicationStatus === 'submitted';
   return (
     <Screen
       title={t('support.applications.title')}

@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { RULES } from '../../config/rules.js';
 import { AUDIT_ACTIONS } from '../../database/models/AuditEntry.js';
-import { IMAGE_KINDS } from '../../database/models/Image.js';
 import {
   AccountSchema,
   DriverStateSchema,
@@ -9,6 +8,7 @@ import {
   RoleSchema,
   VehicleSchema,
 } from '../account.js';
+import { DocumentSchema } from '../applications.js';
 import { allowNull, createTextSchema, PageQuerySchema, TimestampSchema } from '../common.js';
 
 export const ReasonSchema = createTextSchema(RULES.maxReasonLength);
@@ -31,7 +31,7 @@ export const PersonSummarySchema = z
     status: AccountSchema.shape.status,
     photoUrl: z.string().nullable(),
     ratingAverage: z.number().nullable(),
-    driver: allowNull(DriverSummarySchema).describe('Null until a driver has applied.'),
+    driver: allowNull(DriverSummarySchema).describe('Null before applying and after deletion.'),
   })
   .openapi('PersonSummary');
 
@@ -40,12 +40,11 @@ const RevisionSchema = z
   .max(64)
   .describe('Changes with anything that an agent reviews. A decision must quote it.');
 
-export const ApplicationReviewSchema = z
+const ApplicationReviewSchema = z
   .object({
     revision: RevisionSchema,
     licenceNo: z.string(),
     rejectReason: z.string().nullable(),
-    images: z.array(z.object({ kind: z.enum(IMAGE_KINDS), url: z.string() })),
   })
   .openapi('ApplicationReview');
 
@@ -56,13 +55,14 @@ export const PersonSchema = z
     suspensionReason: z.string().nullable(),
     createdAt: TimestampSchema,
     application: allowNull(ApplicationReviewSchema),
+    documents: z.array(DocumentSchema).describe('Kept for a while after deletion.'),
   })
   .openapi('Person');
 
 export const PeopleQuerySchema = PageQuerySchema.extend({
   search: createTextSchema(RULES.maxNameLength, 0)
     .optional()
-    .describe('Part of a name, a phone number or a plate.'),
+    .describe('Part of a name, phone number or plate, or a whole payment reference.'),
 });
 
 export const ApplicationDecisionSchema = z.discriminatedUnion('status', [
@@ -87,7 +87,6 @@ export const AuditEntrySchema = z
 
 export type PersonSummary = z.infer<typeof PersonSummarySchema>;
 export type PersonView = z.infer<typeof PersonSchema>;
-export type ApplicationReview = z.infer<typeof ApplicationReviewSchema>;
 export type PeopleQuery = z.infer<typeof PeopleQuerySchema>;
 export type ApplicationDecision = z.infer<typeof ApplicationDecisionSchema>;
 export type AuditQuery = z.infer<typeof AuditQuerySchema>;

@@ -4,12 +4,9 @@ import { publishChange } from '../../realtime/invalidation.js';
 import type { Page, PageQuery } from '../../schemas/common.js';
 import type { ApplicationDecision, PersonSummary } from '../../schemas/support/people.js';
 import { recordAuditEntry } from '../audit.js';
+import { listDocuments } from '../drivers/documents.js';
 import { ROW_LOCK } from '../trips/access.js';
-import { loadApplicationReview, loadPeoplePage, lockUser } from './people.js';
-
-/** The `FROM` and `WHERE` clauses of the applications that wait for a decision. */
-export const APPLICATION_QUEUE_SQL = `FROM driver_profiles JOIN users ON users.id = user_id
-  WHERE application_status = 'submitted' AND users.status <> 'deleted'`;
+import { calculateRevision, loadPeoplePage, lockUser } from './people.js';
 
 /** Lists the applicants who wait for a decision, oldest application first. */
 export async function listApplications(
@@ -17,7 +14,7 @@ export async function listApplications(
   { cursor, limit }: PageQuery,
 ): Promise<Page<PersonSummary>> {
   const rows = await context.database.query<{ id: string }>(
-    `SELECT id ${APPLICATION_QUEUE_SQL}
+    `SELECT user_id AS id FROM driver_profiles WHERE application_status = 'submitted'
        AND ($cursor::uuid IS NULL OR (submitted_at, user_id) >
          (SELECT submitted_at, user_id FROM driver_profiles WHERE user_id = $cursor))
      ORDER BY submitted_at, user_id LIMIT $limit + 1`,
@@ -46,7 +43,8 @@ export function decideApplication(
         `applicationStatus is ${profile.applicationStatus}`,
       );
     }
-    const { revision } = await loadApplicationReview(context, user, profile, transaction);
+    const documents = await listDocuments(context, driverId, { transaction });
+    const revision = calculateRevision(user, profile, documents);
     if (revision !== decision.revision) {
       throw new ConflictError(
         'application_changed',

@@ -6,7 +6,7 @@ import type { Page, PageQuery } from '../../schemas/common.js';
 import type { Operations, QueueCounts } from '../../schemas/support/operations.js';
 import type { PersonSummary } from '../../schemas/support/people.js';
 import { getPeriodRange } from '../earnings/periods.js';
-import { APPLICATION_QUEUE_SQL } from './applications.js';
+import { COUNTED_TRIP_CONDITION } from '../earnings/totals.js';
 import { loadPeoplePage } from './people.js';
 import { getStuckBefore, TRIP_FILTER_SQL } from './tripFlags.js';
 
@@ -27,7 +27,7 @@ export function getQueueCounts(context: Context): Promise<QueueCounts> {
   return queryTotals(
     context,
     `SELECT (SELECT count(*)::int FROM reports WHERE status = 'open') AS "openReportCount",
-       (SELECT count(*)::int ${APPLICATION_QUEUE_SQL}) AS "applicationCount",
+       (SELECT count(*)::int FROM driver_profiles WHERE application_status = 'submitted') AS "applicationCount",
        (SELECT count(*)::int FROM trips WHERE ${TRIP_FILTER_SQL.stuck}) AS "stuckTripCount"`,
     { stuckBefore: getStuckBefore(context) },
   );
@@ -42,7 +42,7 @@ function getTodayTotals(context: Context): Promise<Operations['today']> {
        count(*) FILTER (WHERE status IN ('cancelled_passenger', 'cancelled_driver'))::int AS "cancelledTripCount",
        count(*) FILTER (WHERE status = 'no_driver')::int AS "noDriverTripCount",
        count(*) FILTER (WHERE ${TRIP_FILTER_SQL.high_fare})::int AS "highFareTripCount",
-       coalesce(sum(fare_final_mxn) FILTER (WHERE NOT fare_voided AND payment_status <> 'unpaid'), 0)::int AS "fareTotalMxn"
+       coalesce(sum(fare_final_mxn) FILTER (WHERE ${COUNTED_TRIP_CONDITION}), 0)::int AS "fareTotalMxn"
      FROM trips WHERE ended_at >= $start AND ended_at < $end`,
     { start, end },
   );

@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import type { DriverProfile } from '../../database/models/DriverProfile.js';
-import { IMAGE_KINDS } from '../../database/models/Image.js';
 import type { User } from '../../database/models/User.js';
 import { ConflictError, NotFoundError } from '../../errors/AppError.js';
+import type { DocumentView } from '../../schemas/applications.js';
 import { createPage, type Page } from '../../schemas/common.js';
-import type { ApplicationReview, PersonSummary, PersonView } from '../../schemas/support/people.js';
+import type { PersonSummary, PersonView } from '../../schemas/support/people.js';
 import { serializeVehicle } from '../accounts/account.js';
 import { getImageUrl } from '../accounts/images.js';
+import { listDocuments } from '../drivers/documents.js';
 import { ROW_LOCK } from '../trips/access.js';
 
 export async function getUser({ database }: Context, userId: string): Promise<User> {
@@ -32,7 +33,7 @@ export async function lockUser(
 export function serializePersonSummary(user: User, profile: DriverProfile | null): PersonSummary {
   return {
     id: user.id,
-    name: user.status === 'deleted' ? null : user.name,
+    name: user.name,
     phone: user.phone,
     gender: user.gender,
     role: user.role,
@@ -70,36 +71,30 @@ export async function loadPeoplePage(
   };
 }
 
-/** Returns what an agent reviews. A replaced image has a new id, so it changes the revision too. */
-export async function loadApplicationReview(
-  { database }: Context,
-  user: User,
-  profile: DriverProfile,
-  transaction?: Transaction,
-): Promise<ApplicationReview> {
-  const rows = await database.Image.findAll({
-    attributes: ['id', 'kind'],
-    where: { ownerId: user.id },
-    transaction,
-  });
-  const images = IMAGE_KINDS.flatMap((kind) => {
-    const url = getImageUrl(rows.find((row) => row.kind === kind)?.id ?? null);
-    return url ? [{ kind, url }] : [];
-  });
-  const { licenceNo, rejectReason, submittedAt } = profile;
-  const content = [user.name, user.gender, licenceNo, serializeVehicle(profile), submittedAt, images];
-  const revision = createHash('sha256').update(JSON.stringify(content)).digest('hex');
-  return { revision, licenceNo, rejectReason, images };
+/** Hashes what an agent reviews. A replaced image has a new id, so it changes the result too. */
+export function calculateRevision(user: User, profile: DriverProfile, documents: DocumentView[]): string {
+  const { name, gender, photoId } = user;
+  const { licenceNo, submittedAt } = profile;
+  const content = [name, gender, photoId, licenceNo, submittedAt, serializeVehicle(profile), documents];
+  return createHash('sha256').update(JSON.stringify(content)).digest('hex');
 }
 
 export async function getPerson(context: Context, userId: string): Promise<PersonView> {
-  const user = await getUser(context, userId);
-  const profile = await context.database.DriverProfile.findByPk(userId);
+  const [user, profile, documents] = await Promise.all([
+    getUser(context, userId),
+    context.database.DriverProfile.findByPk(userId),
+    listDocuments(context, userId),
+  ]);
   return {
     ...serializePersonSummary(user, profile),
     ratingCount: user.ratingCount,
     suspensionReason: user.suspensionReason,
     createdAt: user.createdAt.toISOString(),
-    application: profile && (await loadApplicationReview(context, user, profile)),
+    application: profile && {
+      revision: calculateRevision(user, profile, documents),
+      licenceNo: profile.licenceNo,
+      rejectReason: profile.rejectReason,
+    },
+    documents,
   };
 }

@@ -9,7 +9,7 @@ function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Returns SQL for the ids of the users whose name has every word, or whose phone or plate has the text. */
+/** Returns SQL for the ids of users with every word in their name, or that phone, plate or payment reference. */
 function buildMatchQuery(search: string): { sql: string; bind: Record<string, string | null> } {
   const text = search.normalize('NFKC');
   const wordEntries = text
@@ -18,16 +18,18 @@ function buildMatchQuery(search: string): { sql: string; bind: Record<string, st
   const nameConditions = wordEntries.map(
     ([name]) => `normalize_person_name(name) LIKE normalize_person_name($${name})`,
   );
-  const compactText = text.replace(/[\s().+\p{Pd}\p{Cf}]/gu, '').toUpperCase();
+  const compactText = text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
   return {
     sql: `SELECT id FROM users WHERE (${nameConditions.join(' AND ')}) OR phone LIKE $phonePattern
-          UNION SELECT user_id FROM driver_profiles WHERE replace(plate, '-', '') LIKE $platePattern`,
+          UNION SELECT user_id FROM driver_profiles
+          WHERE replace(plate, '-', '') LIKE $platePattern OR payment_reference = $paymentReference`,
     bind: {
       ...Object.fromEntries(wordEntries),
       // The last ten digits leave out the country code and prefixes such as 044.
       phonePattern: /^\d+$/.test(compactText)
         ? createContainsPattern(compactText.slice(-NATIONAL_NUMBER_LENGTH))
         : null,
+      paymentReference: /^\d{7}$/.test(compactText) ? compactText : null,
       platePattern: compactText ? createContainsPattern(compactText) : null,
     },
   };

@@ -63,7 +63,7 @@ export async function getSupportTrip(context: Context, tripId: string): Promise<
     loadTripDetails(context, trip),
     loadTripFlags(context, [trip.id]),
     trip.driverId ? DriverProfile.findByPk(trip.driverId) : null,
-    ChatMessage.findAll({ where: { tripId }, order: ['createdAt', 'id'] }),
+    ChatMessage.findAll({ where: { tripId }, order: ['sequence'] }),
   ]);
   return {
     ...serializeTrip(trip, details, 'agent'),
