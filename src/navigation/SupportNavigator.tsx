@@ -1,4 +1,7 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { Flag, IdCard, SlidersHorizontal, Users, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,14 +44,21 @@ export type SupportParams = {
 
 const MAX_BADGE_COUNT = 99;
 
-const Tab = createBottomTabNavigator<Record<'Reports' | 'Applications' | 'People' | 'Operations', undefined>>();
+const Tab =
+  createBottomTabNavigator<
+    Record<'Reports' | 'Applications' | 'People' | 'Operations', undefined>
+  >();
 
 function SupportTabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const counts = useQueueCounts();
 
-  function createQueueTabOptions(title: string, icon: LucideIcon, count = 0): BottomTabNavigationOptions {
+  function createQueueTabOptions(
+    title: string,
+    icon: LucideIcon,
+    count = 0,
+  ): BottomTabNavigationOptions {
     return {
       ...createTabOptions(title, icon),
       tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count || undefined,
@@ -58,10 +68,34 @@ function SupportTabs(): ReactElement {
 
   return (
     <Tab.Navigator screenOptions={useTabBarOptions()}>
-      <Tab.Screen name="Reports" component={ReportsScreen} options={createQueueTabOptions(t('support.tabs.reports'), Flag, counts?.openReportCount)} />
-      <Tab.Screen name="Applications" component={ApplicationsScreen} options={createQueueTabOptions(t('support.tabs.applications'), IdCard, counts?.applicationCount)} />
-      <Tab.Screen name="People" component={PeopleScreen} options={createTabOptions(t('support.tabs.people'), Users)} />
-      <Tab.Screen name="Operations" component={OperationsScreen} options={createQueueTabOptions(t('support.tabs.operations'), SlidersHorizontal, counts?.stuckTripCount)} />
+      <Tab.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={createQueueTabOptions(t('support.tabs.reports'), Flag, counts?.openReportCount)}
+      />
+      <Tab.Screen
+        name="Applications"
+        component={ApplicationsScreen}
+        options={createQueueTabOptions(
+          t('support.tabs.applications'),
+          IdCard,
+          counts?.applicationCount,
+        )}
+      />
+      <Tab.Screen
+        name="People"
+        component={PeopleScreen}
+        options={createTabOptions(t('support.tabs.people'), Users)}
+      />
+      <Tab.Screen
+        name="Operations"
+        component={OperationsScreen}
+        options={createQueueTabOptions(
+          t('support.tabs.operations'),
+          SlidersHorizontal,
+          counts?.stuckTripCount,
+        )}
+      />
     </Tab.Navigator>
   );
 }
@@ -73,7 +107,11 @@ export function SupportNavigator(): ReactElement {
       <Stack.Screen name="SupportReport" component={ReportScreen} />
       <Stack.Screen name="SupportApplication" component={ApplicationScreen} />
       {/* On iOS, dragging a zoomed document would otherwise go back. */}
-      <Stack.Screen name="SupportDocument" component={DocumentScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen
+        name="SupportDocument"
+        component={DocumentScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="SupportPerson" component={PersonScreen} />
       <Stack.Screen name="SupportPersonTrips" component={PersonTripsScreen} />
       <Stack.Screen name="SupportTrips" component={TripsScreen} />

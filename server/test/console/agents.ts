@@ -18,7 +18,9 @@ export async function listIdsByPage(agent, path) {
   const firstPagePath = `${path}${path.includes('?') ? '&' : '?'}limit=1`;
   let cursor;
   do {
-    const page = await expectSuccess(agent.get(cursor ? `${firstPagePath}&cursor=${cursor}` : firstPagePath));
+    const page = await expectSuccess(
+      agent.get(cursor ? `${firstPagePath}&cursor=${cursor}` : firstPagePath),
+    );
     ids.push(...page.items.map((item) => item.id));
     cursor = page.nextCursor;
   } while (cursor);

@@ -15,7 +15,10 @@ function createApplicant() {
 async function openApplication(agent, applicant) {
   const { application } = await expectSuccess(agent.get(`/support/people/${applicant.id}`));
   return (decision) =>
-    agent.post(`/support/applications/${applicant.id}/decision`, { revision: application.revision, ...decision });
+    agent.post(`/support/applications/${applicant.id}/decision`, {
+      revision: application.revision,
+      ...decision,
+    });
 }
 
 async function getDriverState(driver) {
@@ -37,7 +40,10 @@ test('lists only submitted applications, oldest first, across pages', async () =
   }
   await signInAs(server, { role: 'driver' });
 
-  assert.deepEqual(await listIdsByPage(await createAgent(server), '/support/applications'), applicantIds);
+  assert.deepEqual(
+    await listIdsByPage(await createAgent(server), '/support/applications'),
+    applicantIds,
+  );
 });
 
 test("lets an agent download each of an applicant's documents", async () => {
@@ -46,7 +52,10 @@ test("lets an agent download each of an applicant's documents", async () => {
 
   const responses = await Promise.all(documents.map(({ url }) => agent.get(url)));
 
-  assert.deepEqual(responses.map(({ status }) => status), [200, 200, 200, 200]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 200, 200, 200],
+  );
 });
 
 test('approval lets the driver go online and empties the queue', async () => {
@@ -93,7 +102,10 @@ test('applies exactly one of two concurrent decisions', async () => {
   const { applicationStatus } = await getDriverState(applicant);
   assert.equal(applicationStatus, winner.body.driver.applicationStatus);
   const entries = await listAuditEntries(agent, applicant);
-  assert.deepEqual(entries.map(({ action }) => action), [`application_${applicationStatus}`]);
+  assert.deepEqual(
+    entries.map(({ action }) => action),
+    [`application_${applicationStatus}`],
+  );
 });
 
 test('refuses an approval after the driver replaced their photo', async () => {
@@ -107,7 +119,10 @@ test('refuses an approval after the driver replaced their photo', async () => {
 test('refuses an approval after the plate changed', async () => {
   const applicant = await createApplicant();
   const decide = await openApplication(await createAgent(server), applicant);
-  await server.context.database.DriverProfile.update({ plate: 'Z99-ZZZ' }, { where: { userId: applicant.id } });
+  await server.context.database.DriverProfile.update(
+    { plate: 'Z99-ZZZ' },
+    { where: { userId: applicant.id } },
+  );
 
   await expectRefusal(decide({ status: 'approved' }), 409, 'application_changed');
 });
@@ -116,7 +131,10 @@ test('answers not_found for a driver who has not applied', async () => {
   const driver = await signInAs(server, { role: 'driver', applicationStatus: null });
   const agent = await createAgent(server);
 
-  const request = agent.post(`/support/applications/${driver.id}/decision`, { status: 'approved', revision: '' });
+  const request = agent.post(`/support/applications/${driver.id}/decision`, {
+    status: 'approved',
+    revision: '',
+  });
 
   await expectRefusal(request, 404, 'not_found');
 });

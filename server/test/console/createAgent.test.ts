@@ -12,9 +12,13 @@ const server = useTestServer();
 const PHONE = '+525512345678';
 
 function runCreateAgent(...commandArguments) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli/createAgent.ts', ...commandArguments], {
-    env: { ...process.env, ...server.context.settings },
-  });
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'src/cli/createAgent.ts', ...commandArguments],
+    {
+      env: { ...process.env, ...server.context.settings },
+    },
+  );
 }
 
 test('the command creates an agent from a number typed with spaces', async () => {

@@ -1,13 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expectRefusal, expectSuccess, signInAs } from '../support/clients.js';
-import { createCompletedRide, createOnlineDriver, createPassenger, createStartedRide, requestTrip } from '../support/rides.js';
+import {
+  createCompletedRide,
+  createOnlineDriver,
+  createPassenger,
+  createStartedRide,
+  requestTrip,
+} from '../support/rides.js';
 import { useTestServer } from '../support/testServer.js';
 import { createAgent, listIdsByPage, listItems } from './agents.js';
 
 const server = useTestServer();
 
-const TARIFF = { baseCentavos: 3000, perKmCentavos: 750, perMinuteCentavos: 180, minimumCentavos: 4500 };
+const TARIFF = {
+  baseCentavos: 3000,
+  perKmCentavos: 750,
+  perMinuteCentavos: 180,
+  minimumCentavos: 4500,
+};
 
 async function getOperations() {
   return expectSuccess((await createAgent(server)).get('/support/operations'));
@@ -33,7 +44,10 @@ test('lists online drivers by name, ignoring accents, across pages', async () =>
   const angel = await createOnlineDriver(server, { name: 'Ángel Mora' });
   await signInAs(server, { role: 'driver' });
 
-  assert.deepEqual(await listIdsByPage(await createAgent(server), '/support/online-drivers'), [angel.id, zoe.id]);
+  assert.deepEqual(await listIdsByPage(await createAgent(server), '/support/online-drivers'), [
+    angel.id,
+    zoe.id,
+  ]);
 });
 
 test('counts what waits in each queue', async () => {
@@ -104,8 +118,11 @@ test('audits only the settings whose value changed', async () => {
 
   const entries = await listItems(await createAgent(server), '/support/audit-entries');
 
-  assert.deepEqual(entries.map(({ details }) => details), [
-    { setting: 'paymentInstructions', previousValue: '', value: 'CLABE 0123' },
-    { setting: 'baseCentavos', previousValue: 2500, value: 3000 },
-  ]);
+  assert.deepEqual(
+    entries.map(({ details }) => details),
+    [
+      { setting: 'paymentInstructions', previousValue: '', value: 'CLABE 0123' },
+      { setting: 'baseCentavos', previousValue: 2500, value: 3000 },
+    ],
+  );
 });

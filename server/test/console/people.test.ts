@@ -2,10 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expectRefusal, expectSuccess, openSocket } from '../support/clients.js';
 import {
-  createCompletedRide, createOnlineDriver, createPassenger, createStartedRide, driveToDropoff, DROPOFF, getOffer, getTrip, requestTrip,
+  createCompletedRide,
+  createOnlineDriver,
+  createPassenger,
+  createStartedRide,
+  driveToDropoff,
+  DROPOFF,
+  getOffer,
+  getTrip,
+  requestTrip,
 } from '../support/rides.js';
 import { useTestServer } from '../support/testServer.js';
-import { createAgent, listAuditEntries, listIdsByPage, listItems, suspendPerson, waitForChange } from './agents.js';
+import {
+  createAgent,
+  listAuditEntries,
+  listIdsByPage,
+  listItems,
+  suspendPerson,
+  waitForChange,
+} from './agents.js';
 
 const server = useTestServer();
 
@@ -76,7 +91,11 @@ test('refuses a second suspension, which would replace the reason', async () => 
 test('refuses an agent who suspends their own account, in any spelling of the id', async () => {
   const agent = await createAgent(server);
 
-  await expectRefusal(suspendPerson(agent, { id: agent.id.toUpperCase() }), 409, 'self_suspension_not_allowed');
+  await expectRefusal(
+    suspendPerson(agent, { id: agent.id.toUpperCase() }),
+    409,
+    'self_suspension_not_allowed',
+  );
 });
 
 test('a reinstated driver no longer sees the suspension and can go online', async () => {
@@ -95,7 +114,10 @@ test('a gender change sends an approved driver back to review, offline', async (
 
   const person = await changeGender(await createAgent(server), driver, 'woman');
 
-  assert.deepEqual([person.gender, person.driver.applicationStatus, person.driver.online], ['woman', 'submitted', false]);
+  assert.deepEqual(
+    [person.gender, person.driver.applicationStatus, person.driver.online],
+    ['woman', 'submitted', false],
+  );
 });
 
 test('saving the same gender leaves a driver approved', async () => {
@@ -120,7 +142,10 @@ test("lists a driver's trips with exact addresses", async () => {
 
   const trips = await listItems(await createAgent(server), `/support/people/${driver.id}/trips`);
 
-  assert.deepEqual(trips.map((trip) => trip.dropoff.address), [DROPOFF.address]);
+  assert.deepEqual(
+    trips.map((trip) => trip.dropoff.address),
+    [DROPOFF.address],
+  );
 });
 
 test("shows a deleted driver's trip without their name or phone", async () => {
@@ -129,14 +154,21 @@ test("shows a deleted driver's trip without their name or phone", async () => {
 
   const trip = await expectSuccess((await createAgent(server)).get(`/support/trips/${tripId}`));
 
-  assert.deepEqual([trip.driver.status, trip.driver.name, trip.driver.phone], ['deleted', null, null]);
+  assert.deepEqual(
+    [trip.driver.status, trip.driver.name, trip.driver.phone],
+    ['deleted', null, null],
+  );
 });
 
 test('refuses to reinstate a deleted account', async () => {
   const [agent, passenger] = await Promise.all([createAgent(server), createPassenger(server)]);
   await expectSuccess(passenger.delete('/me'));
 
-  await expectRefusal(agent.post(`/support/people/${passenger.id}/reinstate`), 409, 'person_deleted');
+  await expectRefusal(
+    agent.post(`/support/people/${passenger.id}/reinstate`),
+    409,
+    'person_deleted',
+  );
 });
 
 test("a person's audit log holds their actions alone, newest first, with agent and details", async () => {
@@ -165,6 +197,9 @@ test("pages through the actions that an agent took, on that agent's page", async
 
   const ids = await listIdsByPage(agent, `/support/audit-entries?personId=${agent.id}`);
 
-  assert.deepEqual(ids, (await listAuditEntries(agent, passenger)).map(({ id }) => id));
+  assert.deepEqual(
+    ids,
+    (await listAuditEntries(agent, passenger)).map(({ id }) => id),
+  );
   assert.equal(ids.length, 2);
 });

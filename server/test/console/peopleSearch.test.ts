@@ -62,5 +62,9 @@ test('lists everyone, newest first and across pages, without a search', async ()
   server.clock.advance(1);
   const driver = await signInAs(server, { role: 'driver' });
 
-  assert.deepEqual(await listIdsByPage(agent, '/support/people'), [driver.id, passenger.id, agent.id]);
+  assert.deepEqual(await listIdsByPage(agent, '/support/people'), [
+    driver.id,
+    passenger.id,
+    agent.id,
+  ]);
 });

@@ -4,7 +4,14 @@ import { test } from 'node:test';
 import { expectRefusal, expectSuccess, openSocket } from '../support/clients.js';
 import { createCompletedRide, createStartedRide } from '../support/rides.js';
 import { useTestServer } from '../support/testServer.js';
-import { createAgent, listAuditEntries, listIds, listIdsByPage, listItems, waitForChange } from './agents.js';
+import {
+  createAgent,
+  listAuditEntries,
+  listIds,
+  listIdsByPage,
+  listItems,
+  waitForChange,
+} from './agents.js';
 
 const server = useTestServer();
 
@@ -41,7 +48,10 @@ test('moves resolved reports to their own list, latest resolution first', async 
   await resolveReport(agent, firstId);
 
   assert.deepEqual(await listIds(agent, '/support/reports?status=open'), []);
-  assert.deepEqual(await listIdsByPage(agent, '/support/reports?status=resolved'), [firstId, secondId]);
+  assert.deepEqual(await listIdsByPage(agent, '/support/reports?status=resolved'), [
+    firstId,
+    secondId,
+  ]);
 });
 
 test("names the source and the reporter's side of a report without text", async () => {
@@ -68,15 +78,24 @@ test('applies exactly one of two concurrent resolutions', async () => {
   const reportId = await fileReport(await createCompletedRide(server));
   const agent = await createAgent(server);
 
-  const responses = await Promise.all(['Una', 'Otra'].map((note) => resolveReport(agent, reportId, note)));
+  const responses = await Promise.all(
+    ['Una', 'Otra'].map((note) => resolveReport(agent, reportId, note)),
+  );
 
-  assert.deepEqual(responses.map(({ body }) => body.code ?? body.status).toSorted(), ['report_already_resolved', 'resolved']);
+  assert.deepEqual(responses.map(({ body }) => body.code ?? body.status).toSorted(), [
+    'report_already_resolved',
+    'resolved',
+  ]);
 });
 
 test('refuses a resolution without a note', async () => {
   const reportId = await fileReport(await createCompletedRide(server));
 
-  await expectRefusal(resolveReport(await createAgent(server), reportId, ''), 400, 'invalid_request');
+  await expectRefusal(
+    resolveReport(await createAgent(server), reportId, ''),
+    400,
+    'invalid_request',
+  );
 });
 
 test("audits a resolution on both parties' pages", async () => {
@@ -86,7 +105,10 @@ test("audits a resolution on both parties' pages", async () => {
 
   for (const person of [ride.passenger, ride.driver]) {
     const entries = await listAuditEntries(agent, person);
-    assert.deepEqual(entries.map(({ action }) => action), ['report_resolved']);
+    assert.deepEqual(
+      entries.map(({ action }) => action),
+      ['report_resolved'],
+    );
   }
 });
 
@@ -107,9 +129,16 @@ test("shows a trip's chat in the order sent", async () => {
     { senderId: driver.id, text: 'Te espero' },
   ];
   for (const message of messages)
-    await server.context.database.ChatMessage.create({ ...message, tripId, createdAt: server.clock.now() });
+    await server.context.database.ChatMessage.create({
+      ...message,
+      tripId,
+      createdAt: server.clock.now(),
+    });
 
   const trip = await expectSuccess((await createAgent(server)).get(`/support/trips/${tripId}`));
 
-  assert.deepEqual(trip.messages.map(({ senderId, text }) => ({ senderId, text })), messages);
+  assert.deepEqual(
+    trip.messages.map(({ senderId, text }) => ({ senderId, text })),
+    messages,
+  );
 });

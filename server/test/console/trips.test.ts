@@ -2,10 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expectRefusal, expectSuccess, openSocket } from '../support/clients.js';
 import {
-  createAcceptedRide, createArrivedRide, createCompletedRide, createPassenger, createStartedRide, driveToDropoff, getTrip, PICKUP, requestTrip,
+  createAcceptedRide,
+  createArrivedRide,
+  createCompletedRide,
+  createPassenger,
+  createStartedRide,
+  driveToDropoff,
+  getTrip,
+  PICKUP,
+  requestTrip,
 } from '../support/rides.js';
 import { useTestServer } from '../support/testServer.js';
-import { createAgent, listAuditEntries, listIds, listIdsByPage, listItems, waitForChange } from './agents.js';
+import {
+  createAgent,
+  listAuditEntries,
+  listIds,
+  listIdsByPage,
+  listItems,
+  waitForChange,
+} from './agents.js';
 
 const server = useTestServer();
 
@@ -56,7 +71,10 @@ test('lists live trips newest first across pages, without ended ones', async () 
   server.clock.advance(1);
   const searchingTrip = await requestTrip(await createPassenger(server));
 
-  assert.deepEqual(await listIdsByPage(await createAgent(server), '/support/trips'), [searchingTrip.id, tripId]);
+  assert.deepEqual(await listIdsByPage(await createAgent(server), '/support/trips'), [
+    searchingTrip.id,
+    tripId,
+  ]);
 });
 
 test('closing a started trip completes it at its last ping, without charging the silence', async () => {
@@ -65,7 +83,10 @@ test('closing a started trip completes it at its last ping, without charging the
   await expectSuccess(closeTrip(await createAgent(server), tripId));
 
   const { status, endedAt, fare, fareVoided } = await getTrip(passenger, tripId);
-  assert.deepEqual([status, endedAt, fare.totalMxn, fareVoided], ['completed', lastPingAt, 136, false]);
+  assert.deepEqual(
+    [status, endedAt, fare.totalMxn, fareVoided],
+    ['completed', lastPingAt, 136, false],
+  );
 });
 
 test('closing a started trip without pings ends it when it started', async () => {
@@ -85,17 +106,26 @@ test('closing with voidFare voids the fare and audits both actions for both part
   assert.equal(trip.fareVoided, true);
   for (const person of [ride.passenger, ride.driver]) {
     const entries = await listAuditEntries(agent, person);
-    assert.deepEqual(entries.map(({ action }) => action), ['fare_voided', 'trip_closed']);
+    assert.deepEqual(
+      entries.map(({ action }) => action),
+      ['fare_voided', 'trip_closed'],
+    );
   }
 });
 
-for (const [status, createRide] of Object.entries({ accepted: createAcceptedRide, arrived: createArrivedRide })) {
+for (const [status, createRide] of Object.entries({
+  accepted: createAcceptedRide,
+  arrived: createArrivedRide,
+})) {
   test(`closing an ${status} trip cancels it without a fare`, async () => {
     const { tripId } = await createRide(server);
 
     const trip = await expectSuccess(closeTrip(await createAgent(server), tripId, true));
 
-    assert.deepEqual([trip.status, trip.cancelReason, trip.fare, trip.fareVoided], ['cancelled_driver', 'closed_by_support', null, false]);
+    assert.deepEqual(
+      [trip.status, trip.cancelReason, trip.fare, trip.fareVoided],
+      ['cancelled_driver', 'closed_by_support', null, false],
+    );
   });
 }
 
@@ -119,7 +149,10 @@ test('applies exactly one of two concurrent closures', async () => {
 
   const responses = await Promise.all([closeTrip(agent, tripId), closeTrip(agent, tripId)]);
 
-  assert.deepEqual(responses.map(({ body }) => body.code ?? body.status).toSorted(), ['completed', 'trip_not_active']);
+  assert.deepEqual(responses.map(({ body }) => body.code ?? body.status).toSorted(), [
+    'completed',
+    'trip_not_active',
+  ]);
 });
 
 test("voiding a fare refreshes the driver's earnings", async () => {
@@ -142,7 +175,9 @@ test('flags a fare of 205 on an estimate of 136, and not one of exactly 1.5 time
   await createRideWithFare(204);
   const { tripId } = await createRideWithFare(205);
 
-  assert.deepEqual(await listIds(await createAgent(server), '/support/trips?filter=high_fare'), [tripId]);
+  assert.deepEqual(await listIds(await createAgent(server), '/support/trips?filter=high_fare'), [
+    tripId,
+  ]);
 });
 
 test('a flagged trip says how its distance was measured', async () => {

@@ -42,7 +42,13 @@ const ACTION_TILES: Record<AuditEntry['action'], { icon: LucideIcon; tone: Tone 
 };
 
 /** `personId` is the person whose page shows the entry; their name is not repeated. */
-function AuditEntryCard({ entry, personId }: { entry: AuditEntry; personId?: string }): ReactElement {
+function AuditEntryCard({
+  entry,
+  personId,
+}: {
+  entry: AuditEntry;
+  personId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootParams>>();
   const { reportId, tripId } = entry.details;

@@ -54,7 +54,11 @@ export function DocumentGrid({ person }: { person: Person }): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-between gap-y-3">
       {IMAGE_KINDS.map((kind) => (
-        <DocumentTile key={kind} kind={kind} url={images.find((image) => image.kind === kind)?.url ?? null} />
+        <DocumentTile
+          key={kind}
+          kind={kind}
+          url={images.find((image) => image.kind === kind)?.url ?? null}
+        />
       ))}
     </View>
   );

@@ -11,7 +11,13 @@ import { submitAction } from './queries';
 
 export const GENDERS: Gender[] = ['woman', 'man', 'other', 'undisclosed'];
 
-export function GenderSheet({ person, onClose }: { person: Person; onClose(): void }): ReactElement {
+export function GenderSheet({
+  person,
+  onClose,
+}: {
+  person: Person;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const [gender, setGender] = useState(person.gender ?? 'undisclosed');
 

@@ -54,7 +54,9 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
           message={t('support.people.suspendedBecause', { reason: person.suspensionReason })}
         />
       )}
-      {isDeleted && <Banner tone="neutral" icon={UserRoundX} message={t('support.people.deleted')} />}
+      {isDeleted && (
+        <Banner tone="neutral" icon={UserRoundX} message={t('support.people.deleted')} />
+      )}
       <RowGroup>
         {person.phone !== null && (
           <DetailRow label={t('support.people.phone')} value={formatPhone(person.phone)} />
@@ -69,7 +71,10 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
             }
           />
         )}
-        <DetailRow label={t('support.people.createdAt')} value={formatShortDate(person.createdAt)} />
+        <DetailRow
+          label={t('support.people.createdAt')}
+          value={formatShortDate(person.createdAt)}
+        />
       </RowGroup>
       {takesTrips && (
         <RowGroup>
@@ -82,11 +87,14 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
             <ListRow
               icon={IdCard}
               title={t('support.people.application')}
-              subtitle={driver && joinParts(
-                t(`support.applications.statuses.${driver.applicationStatus}`),
-                formatVehicle(driver.vehicle),
-                driver.vehicle.plate,
-              )}
+              subtitle={
+                driver &&
+                joinParts(
+                  t(`support.applications.statuses.${driver.applicationStatus}`),
+                  formatVehicle(driver.vehicle),
+                  driver.vehicle.plate,
+                )
+              }
               onPress={() => navigation.navigate('SupportApplication', { personId })}
             />
           )}
@@ -103,7 +111,9 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
       )}
       {driver && <AgentSubscriptionCard driverId={personId} />}
       <SuspensionButton person={person} />
-      {isChangingGender && <GenderSheet person={person} onClose={() => setIsChangingGender(false)} />}
+      {isChangingGender && (
+        <GenderSheet person={person} onClose={() => setIsChangingGender(false)} />
+      )}
     </View>
   );
 }

@@ -86,7 +86,11 @@ export function ReportCard({
         </View>
       )}
       {onPress && isUrgent && isActiveStatus(report.trip.status) && (
-        <Button label={t('support.reports.viewLive')} className="mx-4 -mt-1 mb-4" onPress={onPress} />
+        <Button
+          label={t('support.reports.viewLive')}
+          className="mx-4 -mt-1 mb-4"
+          onPress={onPress}
+        />
       )}
     </View>
   );

@@ -44,7 +44,9 @@ export function SettingsRows(): ReactElement {
       <ListRow
         icon={Timer}
         title={t('support.settings.sections.travelTime')}
-        subtitle={settings && t('support.settings.factorSummary', { factor: settings.travelTimeFactor })}
+        subtitle={
+          settings && t('support.settings.factorSummary', { factor: settings.travelTimeFactor })
+        }
         onPress={() => navigation.navigate('SupportSettings', { section: 'travelTime' })}
       />
       <ListRow

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SupportTrip } from '../../api/support';
-import { formatDistance, formatDuration, formatPesos, formatVehicle, joinParts } from '../../utils/format';
+import {
+  formatDistance,
+  formatDuration,
+  formatPesos,
+  formatVehicle,
+  joinParts,
+} from '../../utils/format';
 import { getStopLabel } from '../../utils/stops';
 import { FareBreakdown } from '../trip/FareBreakdown';
 import { RouteSummary } from '../trip/RouteSummary';
@@ -71,7 +77,13 @@ function FareSection({ trip }: { trip: SupportTrip }): ReactElement {
 }
 
 /** A trip as an agent sees it, polled while it is live. `reporterId` marks who filed the report on screen. */
-export function TripDetails({ tripId, reporterId }: { tripId: string; reporterId?: string }): ReactElement {
+export function TripDetails({
+  tripId,
+  reporterId,
+}: {
+  tripId: string;
+  reporterId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryContent query={useSupportTrip(tripId)} skeletonHeights={[224, 130, 130]}>
@@ -84,7 +96,13 @@ export function TripDetails({ tripId, reporterId }: { tripId: string; reporterId
           <Section title={t('support.trips.people')}>
             {[trip.passenger, trip.driver].map(
               (person) =>
-                person && <TripParty key={person.id} person={person} isReporter={person.id === reporterId} />,
+                person && (
+                  <TripParty
+                    key={person.id}
+                    person={person}
+                    isReporter={person.id === reporterId}
+                  />
+                ),
             )}
           </Section>
           {trip.driver && (

@@ -24,7 +24,11 @@ export function usePolling(queryName: string, isEnabled = true): void {
   useEffect(() => {
     if (!isPolling) return;
     const timer = setInterval(
-      () => queryClient.invalidateQueries({ queryKey: ['support', queryName] }, { cancelRefetch: false }),
+      () =>
+        queryClient.invalidateQueries(
+          { queryKey: ['support', queryName] },
+          { cancelRefetch: false },
+        ),
       POLL_INTERVAL_MS,
     );
     return () => clearInterval(timer);
@@ -36,7 +40,10 @@ export function refreshConsole(): Promise<void> {
 }
 
 /** Awaits an agent's action and refreshes the console, also after a refusal: its usual cause is stale data. */
-export async function submitAction(request: Promise<unknown>, successMessage: string): Promise<void> {
+export async function submitAction(
+  request: Promise<unknown>,
+  successMessage: string,
+): Promise<void> {
   try {
     await request;
     showToast(successMessage);
@@ -54,7 +61,10 @@ export function useQueueCounts(): Schemas['QueueCounts'] | undefined {
 }
 
 export function usePerson(personId: string): UseQueryResult<Person> {
-  return useQuery({ queryKey: ['support', 'person', personId], queryFn: () => getPerson(personId) });
+  return useQuery({
+    queryKey: ['support', 'person', personId],
+    queryFn: () => getPerson(personId),
+  });
 }
 
 export function useSupportTrip(tripId: string): UseQueryResult<SupportTrip> {

@@ -15,7 +15,7 @@ type Transform = {
   scale: number;
   x: number;
   y: number;
-}
+};
 
 /** Moves `transform` so that the content, which fills `size` at scale 1, still covers all of it. */
 export function clampTransform({ scale, x, y }: Transform, size: Size): Transform {
@@ -38,7 +38,11 @@ export function scaleTransform(
   const focusX = focus.x - size.width / 2;
   const focusY = focus.y - size.height / 2;
   return clampTransform(
-    { scale, x: focusX + (transform.x - focusX) * ratio, y: focusY + (transform.y - focusY) * ratio },
+    {
+      scale,
+      x: focusX + (transform.x - focusX) * ratio,
+      y: focusY + (transform.y - focusY) * ratio,
+    },
     size,
   );
 }
@@ -82,7 +86,8 @@ export function useZoom(): Zoom {
       const { scale, x, y } = transform.get();
       return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
     }),
-    onLayout: ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),
+    onLayout: ({ nativeEvent: { layout } }) =>
+      setSize({ width: layout.width, height: layout.height }),
     scaleBy(factor) {
       const center = { x: size.width / 2, y: size.height / 2 };
       transform.set(withTiming(scaleTransform(transform.get(), factor, center, size)));

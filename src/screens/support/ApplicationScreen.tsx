@@ -24,7 +24,10 @@ function DecisionBanner({ person }: { person: Person }): ReactElement | null {
     <Banner
       tone={status === 'approved' ? 'primary' : 'danger'}
       icon={status === 'approved' ? BadgeCheck : CircleX}
-      message={joinParts(t(`support.applications.statuses.${status}`), person.application?.rejectReason)}
+      message={joinParts(
+        t(`support.applications.statuses.${status}`),
+        person.application?.rejectReason,
+      )}
     />
   );
 }
@@ -35,24 +38,31 @@ function ApplicationDetails({ person }: { person: Person }): ReactElement | null
   if (!driver || !application) return null;
   return (
     <RowGroup>
-      {gender && <DetailRow label={t('support.people.gender')} value={t(`common.genders.${gender}`)} />}
+      {gender && (
+        <DetailRow label={t('support.people.gender')} value={t(`common.genders.${gender}`)} />
+      )}
       <DetailRow label={t('support.applications.licenceNo')} value={application.licenceNo} />
       <DetailRow label={t('support.applications.vehicle')} value={formatVehicle(driver.vehicle)} />
       <DetailRow label={t('support.applications.plate')} value={driver.vehicle.plate} />
-      <DetailRow label={t('support.applications.submittedAt')} value={formatShortDate(driver.submittedAt)} />
+      <DetailRow
+        label={t('support.applications.submittedAt')}
+        value={formatShortDate(driver.submittedAt)}
+      />
     </RowGroup>
   );
 }
 
-export function ApplicationScreen({ route, navigation }: ScreenProps<'SupportApplication'>): ReactElement {
+export function ApplicationScreen({
+  route,
+  navigation,
+}: ScreenProps<'SupportApplication'>): ReactElement {
   const { t } = useTranslation();
   const { personId } = route.params;
   const query = usePerson(personId);
   const applicant = query.data;
   // A cached copy may be outdated, so the review starts at the first revision fetched for this screen.
   const isUnderReview =
-    query.isFetchedAfterMount &&
-    applicant?.driver?.applicationStatus === 'submitted';
+    query.isFetchedAfterMount && applicant?.driver?.applicationStatus === 'submitted';
   return (
     <Screen
       title={t('support.applications.title')}
@@ -72,7 +82,10 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'SupportApp
         {(person) => (
           <>
             <DecisionBanner person={person} />
-            <PersonCard person={person} onPress={() => navigation.push('SupportPerson', { personId })} />
+            <PersonCard
+              person={person}
+              onPress={() => navigation.push('SupportPerson', { personId })}
+            />
             <ApplicationDetails person={person} />
             <Section title={t('support.applications.documents')}>
               <DocumentGrid person={person} />

@@ -21,7 +21,10 @@ export function ApplicationsScreen(): ReactElement {
         renderItem={(person) => (
           <PersonCard
             person={person}
-            detail={joinParts(person.driver && formatVehicle(person.driver.vehicle), person.driver?.vehicle.plate)}
+            detail={joinParts(
+              person.driver && formatVehicle(person.driver.vehicle),
+              person.driver?.vehicle.plate,
+            )}
             status={person.driver && <Age time={person.driver.submittedAt} />}
             onPress={() => navigation.navigate('SupportApplication', { personId: person.id })}
           />

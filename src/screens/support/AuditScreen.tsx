@@ -11,7 +11,11 @@ export function AuditScreen(): ReactElement {
     <Screen title={t('support.audit.title')} isScrollable={false}>
       <AuditLog
         emptyState={
-          <EmptyState icon={ScrollText} title={t('support.audit.emptyTitle')} message={t('support.audit.emptyMessage')} />
+          <EmptyState
+            icon={ScrollText}
+            title={t('support.audit.emptyTitle')}
+            message={t('support.audit.emptyMessage')}
+          />
         }
       />
     </Screen>

@@ -45,20 +45,48 @@ export function DocumentScreen({ route }: ScreenProps<'SupportDocument'>): React
       isScrollable={false}
       footer={
         <View className="flex-row px-6 pt-1">
-          <IconButton icon={ZoomOut} label={t('support.applications.zoomOut')} showsLabel onPress={() => scaleBy(1 / ZOOM_STEP)} />
-          <IconButton icon={ZoomIn} label={t('support.applications.zoomIn')} showsLabel onPress={() => scaleBy(ZOOM_STEP)} />
-          <IconButton icon={RotateCw} label={t('support.applications.rotate')} showsLabel onPress={() => setRotationDegrees(rotationDegrees + 90)} />
+          <IconButton
+            icon={ZoomOut}
+            label={t('support.applications.zoomOut')}
+            showsLabel
+            onPress={() => scaleBy(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            icon={ZoomIn}
+            label={t('support.applications.zoomIn')}
+            showsLabel
+            onPress={() => scaleBy(ZOOM_STEP)}
+          />
+          <IconButton
+            icon={RotateCw}
+            label={t('support.applications.rotate')}
+            showsLabel
+            onPress={() => setRotationDegrees(rotationDegrees + 90)}
+          />
         </View>
       }
     >
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
-          style={{ flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.ink }}
+          style={{
+            flex: 1,
+            justifyContent: 'center',
+            overflow: 'hidden',
+            backgroundColor: colors.ink,
+          }}
           onLayout={onLayout}
         >
-          {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} color={colors.onInk} />}
-          <Animated.View style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center' }, style]}>
+          {status === 'loading' && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.onInk} />
+          )}
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              { alignItems: 'center', justifyContent: 'center' },
+              style,
+            ]}
+          >
             <Image
               source={source}
               accessibilityLabel={title}

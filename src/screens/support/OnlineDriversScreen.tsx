@@ -14,7 +14,9 @@ import type { ScreenProps } from '../../navigation/types';
 
 const REFRESH_INTERVAL_MS = 10_000;
 
-export function OnlineDriversScreen({ navigation }: ScreenProps<'SupportOnlineDrivers'>): ReactElement {
+export function OnlineDriversScreen({
+  navigation,
+}: ScreenProps<'SupportOnlineDrivers'>): ReactElement {
   const { t } = useTranslation();
   const staleBefore = useServerNow(REFRESH_INTERVAL_MS) - RULES.locationDelaySeconds * 1000;
   usePolling('onlineDrivers');
@@ -35,7 +37,11 @@ export function OnlineDriversScreen({ navigation }: ScreenProps<'SupportOnlineDr
           );
         }}
         emptyState={
-          <EmptyState icon={CarFront} title={t('support.operations.noDriversTitle')} message={t('support.operations.noDriversMessage')} />
+          <EmptyState
+            icon={CarFront}
+            title={t('support.operations.noDriversTitle')}
+            message={t('support.operations.noDriversMessage')}
+          />
         }
       />
     </Screen>

@@ -51,7 +51,8 @@ function Overview({ operations }: { operations: Schemas['Operations'] }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today, stuckTripCount, silentDriverCount, driverLocations } = operations;
-  const openTrips = (filter: SupportTripFilter): void => navigation.navigate('SupportTrips', { filter });
+  const openTrips = (filter: SupportTripFilter): void =>
+    navigation.navigate('SupportTrips', { filter });
   return (
     <>
       {stuckTripCount > 0 && (
@@ -66,7 +67,10 @@ function Overview({ operations }: { operations: Schemas['Operations'] }): ReactE
           icon={CarFront}
           count={operations.onlineDriverCount}
           label={t('support.operations.onlineDrivers')}
-          warning={silentDriverCount > 0 && t('support.operations.silentDrivers', { count: silentDriverCount })}
+          warning={
+            silentDriverCount > 0 &&
+            t('support.operations.silentDrivers', { count: silentDriverCount })
+          }
           onPress={() => navigation.navigate('SupportOnlineDrivers')}
         />
         <CountTile
@@ -79,10 +83,22 @@ function Overview({ operations }: { operations: Schemas['Operations'] }): ReactE
       {driverLocations.length > 0 && <DriversMap locations={driverLocations} />}
       <Section title={t('common.today')}>
         <RowGroup>
-          <DetailRow label={t('support.operations.fareTotal')} value={formatPesos(today.fareTotalMxn)} />
-          <DetailRow label={t('support.operations.completed')} value={String(today.completedTripCount)} />
-          <DetailRow label={t('support.operations.cancelled')} value={String(today.cancelledTripCount)} />
-          <DetailRow label={t('support.operations.noDriver')} value={String(today.noDriverTripCount)} />
+          <DetailRow
+            label={t('support.operations.fareTotal')}
+            value={formatPesos(today.fareTotalMxn)}
+          />
+          <DetailRow
+            label={t('support.operations.completed')}
+            value={String(today.completedTripCount)}
+          />
+          <DetailRow
+            label={t('support.operations.cancelled')}
+            value={String(today.cancelledTripCount)}
+          />
+          <DetailRow
+            label={t('support.operations.noDriver')}
+            value={String(today.noDriverTripCount)}
+          />
           <ListRow
             title={t('support.operations.highFares')}
             subtitle={t('support.operations.highFaresToday', { count: today.highFareTripCount })}

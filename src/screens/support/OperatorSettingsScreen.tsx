@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { updateOperatorSettings } from '../../api/support';
 import { submitAction, useOperatorSettings } from '../../components/support/queries';
 import { SettingField } from '../../components/support/SettingField';
-import { SECTION_FIELDS, toSettingChanges, toSettingTexts, type SettingTexts } from '../../components/support/settingFields';
+import {
+  SECTION_FIELDS,
+  toSettingChanges,
+  toSettingTexts,
+  type SettingTexts,
+} from '../../components/support/settingFields';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { QueryContent } from '../../components/ui/QueryContent';
@@ -13,7 +18,10 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/types';
 
-export function OperatorSettingsScreen({ route, navigation }: ScreenProps<'SupportSettings'>): ReactElement {
+export function OperatorSettingsScreen({
+  route,
+  navigation,
+}: ScreenProps<'SupportSettings'>): ReactElement {
   const { t } = useTranslation();
   const { section } = route.params;
   const query = useOperatorSettings();
@@ -22,21 +30,32 @@ export function OperatorSettingsScreen({ route, navigation }: ScreenProps<'Suppo
     resetOptions: { keepDirtyValues: true },
   });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !formState.isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(formState.isDirty && !formState.isSubmitting, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   const saveSettings = handleSubmit(async (texts) => {
-    await submitAction(updateOperatorSettings(toSettingChanges(section, texts)), t('support.settings.savedToast'));
+    await submitAction(
+      updateOperatorSettings(toSettingChanges(section, texts)),
+      t('support.settings.savedToast'),
+    );
     navigation.goBack();
   });
 
   return (
     <Screen
       title={t(`support.settings.sections.${section}`)}
-      footer={query.data && <Button label={t('common.save')} requiresConnection onPress={saveSettings} />}
+      footer={
+        query.data && <Button label={t('common.save')} requiresConnection onPress={saveSettings} />
+      }
     >
       <Text color="foregroundMuted">{t(`support.settings.hints.${section}`)}</Text>
       <QueryContent query={query} skeletonHeights={SECTION_FIELDS[section].map(() => 80)}>
-        {() => SECTION_FIELDS[section].map((name) => <SettingField key={name} control={control} name={name} />)}
+        {() =>
+          SECTION_FIELDS[section].map((name) => (
+            <SettingField key={name} control={control} name={name} />
+          ))
+        }
       </QueryContent>
       {blockedAction && (
         <ConfirmSheet

@@ -31,7 +31,12 @@ export function PeopleScreen(): ReactElement {
           trailing={
             text !== '' && (
               <View className="-mr-3">
-                <IconButton icon={X} label={t('support.people.clearSearch')} variant="plain" onPress={() => setText('')} />
+                <IconButton
+                  icon={X}
+                  label={t('support.people.clearSearch')}
+                  variant="plain"
+                  onPress={() => setText('')}
+                />
               </View>
             )
           }
@@ -53,10 +58,17 @@ export function PeopleScreen(): ReactElement {
           )
         }
         renderItem={(person) => (
-          <PersonCard person={person} onPress={() => navigation.navigate('SupportPerson', { personId: person.id })} />
+          <PersonCard
+            person={person}
+            onPress={() => navigation.navigate('SupportPerson', { personId: person.id })}
+          />
         )}
         emptyState={
-          <EmptyState icon={SearchX} title={t('support.people.emptyTitle')} message={t('support.people.emptyMessage')} />
+          <EmptyState
+            icon={SearchX}
+            title={t('support.people.emptyTitle')}
+            message={t('support.people.emptyMessage')}
+          />
         }
       />
     </TabScreen>

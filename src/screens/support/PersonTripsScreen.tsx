@@ -15,7 +15,10 @@ export function PersonTripsScreen({ route }: ScreenProps<'SupportPersonTrips'>):
         queryKey={['support', 'personTrips', personId]}
         fetchPage={(cursor) => listPersonTrips(personId, cursor)}
         emptyState={
-          <EmptyState title={t('support.people.noTripsTitle')} message={t('support.people.noTripsMessage')} />
+          <EmptyState
+            title={t('support.people.noTripsTitle')}
+            message={t('support.people.noTripsMessage')}
+          />
         }
       />
     </Screen>

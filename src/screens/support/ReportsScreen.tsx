@@ -24,7 +24,10 @@ export function ReportsScreen(): ReactElement {
         <SegmentedControl
           label={t('support.tabs.reports')}
           choices={[
-            { value: 'open', label: joinParts(t('support.reports.open'), openCount > 0 && String(openCount)) },
+            {
+              value: 'open',
+              label: joinParts(t('support.reports.open'), openCount > 0 && String(openCount)),
+            },
             { value: 'resolved', label: t('support.reports.resolved') },
           ]}
           value={status}

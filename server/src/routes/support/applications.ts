@@ -1,7 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireRoles } from '../../middleware/authentication.js';
 import { createPageSchema, IdParamsSchema, PageQuerySchema } from '../../schemas/common.js';
-import { ApplicationDecisionSchema, PersonSchema, PersonSummarySchema } from '../../schemas/support/people.js';
+import {
+  ApplicationDecisionSchema,
+  PersonSchema,
+  PersonSummarySchema,
+} from '../../schemas/support/people.js';
 import { decideApplication, listApplications } from '../../services/support/applications.js';
 import { getPerson } from '../../services/support/people.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';

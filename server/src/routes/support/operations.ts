@@ -1,11 +1,23 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireRoles } from '../../middleware/authentication.js';
 import { createPageSchema, PageQuerySchema } from '../../schemas/common.js';
-import { OperationsSchema, OperatorSettingsChangesSchema, OperatorSettingsSchema, QueueCountsSchema } from '../../schemas/support/operations.js';
+import {
+  OperationsSchema,
+  OperatorSettingsChangesSchema,
+  OperatorSettingsSchema,
+  QueueCountsSchema,
+} from '../../schemas/support/operations.js';
 import { PersonSummarySchema } from '../../schemas/support/people.js';
 import { getOperatorSettings } from '../../services/operatorSettings.js';
-import { getOperations, getQueueCounts, listOnlineDrivers } from '../../services/support/operations.js';
-import { serializeOperatorSettings, updateOperatorSettings } from '../../services/support/settings.js';
+import {
+  getOperations,
+  getQueueCounts,
+  listOnlineDrivers,
+} from '../../services/support/operations.js';
+import {
+  serializeOperatorSettings,
+  updateOperatorSettings,
+} from '../../services/support/settings.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';
 
 export const supportOperationRoutes = createRouter();
@@ -69,5 +81,6 @@ supportOperationRoutes.openapi(
     request: { body: defineJsonBody(OperatorSettingsChangesSchema) },
     responses: defineJsonResponses(OperatorSettingsSchema),
   }),
-  async (c) => c.json(await updateOperatorSettings(c.var.context, c.var.user.id, c.req.valid('json')), 200),
+  async (c) =>
+    c.json(await updateOperatorSettings(c.var.context, c.var.user.id, c.req.valid('json')), 200),
 );

@@ -2,11 +2,22 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { requireRoles } from '../../middleware/authentication.js';
 import { GenderSchema } from '../../schemas/account.js';
 import { createPageSchema, IdParamsSchema } from '../../schemas/common.js';
-import { AuditEntrySchema, AuditQuerySchema, PeopleQuerySchema, PersonSchema, PersonSummarySchema, ReasonSchema } from '../../schemas/support/people.js';
+import {
+  AuditEntrySchema,
+  AuditQuerySchema,
+  PeopleQuerySchema,
+  PersonSchema,
+  PersonSummarySchema,
+  ReasonSchema,
+} from '../../schemas/support/people.js';
 import { listAuditEntries } from '../../services/support/auditLog.js';
 import { getPerson } from '../../services/support/people.js';
 import { searchPeople } from '../../services/support/peopleSearch.js';
-import { changeGender, reinstatePerson, suspendPerson } from '../../services/support/personActions.js';
+import {
+  changeGender,
+  reinstatePerson,
+  suspendPerson,
+} from '../../services/support/personActions.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';
 
 export const supportPeopleRoutes = createRouter();

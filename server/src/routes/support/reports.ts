@@ -3,7 +3,11 @@ import { requireRoles } from '../../middleware/authentication.js';
 import { createPageSchema, IdParamsSchema } from '../../schemas/common.js';
 import { ReasonSchema } from '../../schemas/support/people.js';
 import { ReportQueueQuerySchema, SupportReportSchema } from '../../schemas/support/reports.js';
-import { getSupportReport, listReportQueue, resolveReport } from '../../services/support/reports.js';
+import {
+  getSupportReport,
+  listReportQueue,
+  resolveReport,
+} from '../../services/support/reports.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';
 
 export const supportReportRoutes = createRouter();

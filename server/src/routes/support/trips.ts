@@ -2,7 +2,12 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { requireRoles } from '../../middleware/authentication.js';
 import { createPageSchema, IdParamsSchema, PageQuerySchema } from '../../schemas/common.js';
 import { ReasonSchema } from '../../schemas/support/people.js';
-import { SupportTripSchema, SupportTripsQuerySchema, SupportTripSummarySchema, TripClosureSchema } from '../../schemas/support/trips.js';
+import {
+  SupportTripSchema,
+  SupportTripsQuerySchema,
+  SupportTripSummarySchema,
+  TripClosureSchema,
+} from '../../schemas/support/trips.js';
 import { closeTrip, voidTripFare } from '../../services/support/tripActions.js';
 import { getSupportTrip, listPersonTrips, listSupportTrips } from '../../services/support/trips.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';
@@ -32,7 +37,11 @@ supportTripRoutes.openapi(
     request: { params: IdParamsSchema, query: PageQuerySchema },
     responses: defineJsonResponses(createPageSchema(SupportTripSummarySchema)),
   }),
-  async (c) => c.json(await listPersonTrips(c.var.context, c.req.valid('param').id, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(
+      await listPersonTrips(c.var.context, c.req.valid('param').id, c.req.valid('query')),
+      200,
+    ),
 );
 
 supportTripRoutes.openapi(

@@ -71,7 +71,10 @@ export const ApplicationDecisionSchema = z.discriminatedUnion('status', [
 ]);
 
 export const AuditQuerySchema = PageQuerySchema.extend({
-  personId: z.uuid().optional().describe('Only actions that affected or were taken by this person.'),
+  personId: z
+    .uuid()
+    .optional()
+    .describe('Only actions that affected or were taken by this person.'),
 });
 
 export const AuditEntrySchema = z

@@ -35,7 +35,10 @@ export function decideApplication(
     // These three locks order the decision against every change to what it covers.
     await database.acquireLock(`images:${driverId}`, transaction);
     const user = await lockUser(context, driverId, transaction);
-    const profile = await database.DriverProfile.findByPk(driverId, { lock: ROW_LOCK, transaction });
+    const profile = await database.DriverProfile.findByPk(driverId, {
+      lock: ROW_LOCK,
+      transaction,
+    });
     if (!profile) throw new NotFoundError('Application');
     if (profile.applicationStatus !== 'submitted') {
       throw new ConflictError(
@@ -59,7 +62,12 @@ export function decideApplication(
     );
     await recordAuditEntry(
       context,
-      { agentId, subjectId: driverId, action: `application_${decision.status}`, details: { reason } },
+      {
+        agentId,
+        subjectId: driverId,
+        action: `application_${decision.status}`,
+        details: { reason },
+      },
       transaction,
     );
     publishChange(context, driverId, 'account', transaction);

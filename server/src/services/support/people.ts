@@ -26,7 +26,8 @@ export async function lockUser(
 ): Promise<User> {
   const user = await database.User.findByPk(userId, { lock: ROW_LOCK, transaction });
   if (!user) throw new NotFoundError('Person');
-  if (user.status === 'deleted') throw new ConflictError('person_deleted', 'User status is deleted');
+  if (user.status === 'deleted')
+    throw new ConflictError('person_deleted', 'User status is deleted');
   return user;
 }
 
@@ -72,10 +73,22 @@ export async function loadPeoplePage(
 }
 
 /** Hashes what an agent reviews. A replaced image has a new id, so it changes the result too. */
-export function calculateRevision(user: User, profile: DriverProfile, documents: DocumentView[]): string {
+export function calculateRevision(
+  user: User,
+  profile: DriverProfile,
+  documents: DocumentView[],
+): string {
   const { name, gender, photoId } = user;
   const { licenceNo, submittedAt } = profile;
-  const content = [name, gender, photoId, licenceNo, submittedAt, serializeVehicle(profile), documents];
+  const content = [
+    name,
+    gender,
+    photoId,
+    licenceNo,
+    submittedAt,
+    serializeVehicle(profile),
+    documents,
+  ];
   return createHash('sha256').update(JSON.stringify(content)).digest('hex');
 }
 

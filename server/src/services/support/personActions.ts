@@ -104,7 +104,12 @@ export function changeGender(
     await reopenApplicationReview(context, user.id, transaction);
     await recordAuditEntry(
       context,
-      { agentId, subjectId: user.id, action: 'gender_changed', details: { previousGender, gender } },
+      {
+        agentId,
+        subjectId: user.id,
+        action: 'gender_changed',
+        details: { previousGender, gender },
+      },
       transaction,
     );
     publishChange(context, user.id, 'account', transaction);

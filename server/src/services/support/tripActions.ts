@@ -27,7 +27,13 @@ async function recordTripAction(
 ): Promise<void> {
   await recordAuditEntry(
     context,
-    { agentId, subjectId: passengerId, counterpartId: driverId, action, details: { tripId, reason } },
+    {
+      agentId,
+      subjectId: passengerId,
+      counterpartId: driverId,
+      action,
+      details: { tripId, reason },
+    },
     transaction,
   );
   publishChange(context, passengerId, 'trips', transaction);
