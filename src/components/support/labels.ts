@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { PersonSummary } from '../../api/support';
 import type { Gender, Schemas } from '../../api/types';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
-import { getGenderContext, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
 
 export function getPersonName({ name, status }: Pick<PersonSummary, 'name' | 'status'>): string {
   if (status === 'deleted') return i18next.t('trips.deletedPerson');
@@ -11,7 +11,8 @@ export function getPersonName({ name, status }: Pick<PersonSummary, 'name' | 'st
 }
 
 export function getRoleLabel(role: Schemas['Role'], gender: Gender | null): string {
-  return i18next.t(`support.roles.${role}`, { context: getGenderContext(gender) });
+  const isGendered = role !== 'agent' && (gender === 'woman' || gender === 'man');
+  return i18next.t(isGendered ? `support.roles.${role}_${gender}` : `support.roles.${role}`);
 }
 
 /** "Hoy · 14:05" */

@@ -73,7 +73,7 @@ export function ApplicationScreen({
           <ApplicationDecision
             person={applicant}
             currentRevision={applicant.application.revision}
-            onDecided={() => navigation.goBack()}
+            onDecided={() => navigation.isFocused() && navigation.goBack()}
           />
         )
       }

@@ -39,7 +39,7 @@ export function OperatorSettingsScreen({
       updateOperatorSettings(toSettingChanges(section, texts)),
       t('support.settings.savedToast'),
     );
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -22,7 +22,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'SupportReport'>
 
   async function submitNote(note: string): Promise<void> {
     await submitAction(resolveReport(reportId, { note }), t('support.reports.resolvedToast'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

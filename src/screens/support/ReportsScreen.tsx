@@ -21,7 +21,7 @@ export function ReportsScreen(): ReactElement {
   return (
     <TabScreen title={t('support.tabs.reports')} isScrollable={false}>
       <View className="px-screen pb-3">
-        <SegmentedControl
+        <SegmentedControl<SupportReport['status']>
           label={t('support.tabs.reports')}
           choices={[
             {

@@ -5,6 +5,9 @@ import { loadPeoplePage } from './people.js';
 
 const NATIONAL_NUMBER_LENGTH = 10;
 
+/** A shorter fragment would match most phone numbers and plates. */
+const MIN_FRAGMENT_LENGTH = 3;
+
 function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
@@ -19,6 +22,7 @@ function buildMatchQuery(search: string): { sql: string; bind: Record<string, st
     ([name]) => `normalize_person_name(name) LIKE normalize_person_name($${name})`,
   );
   const compactText = text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
+  const isFragment = compactText.length >= MIN_FRAGMENT_LENGTH;
   return {
     sql: `SELECT id FROM users WHERE (${nameConditions.join(' AND ')}) OR phone LIKE $phonePattern
           UNION SELECT user_id FROM driver_profiles
@@ -26,11 +30,12 @@ function buildMatchQuery(search: string): { sql: string; bind: Record<string, st
     bind: {
       ...Object.fromEntries(wordEntries),
       // The last ten digits leave out the country code and prefixes such as 044.
-      phonePattern: /^\d+$/.test(compactText)
-        ? createContainsPattern(compactText.slice(-NATIONAL_NUMBER_LENGTH))
-        : null,
+      phonePattern:
+        isFragment && /^\d+$/.test(compactText)
+          ? createContainsPattern(compactText.slice(-NATIONAL_NUMBER_LENGTH))
+          : null,
       paymentReference: /^\d{7}$/.test(compactText) ? compactText : null,
-      platePattern: compactText ? createContainsPattern(compactText) : null,
+      platePattern: isFragment ? createContainsPattern(compactText) : null,
     },
   };
 }
