@@ -86,8 +86,8 @@ export function stubPage(path: string, items: object[]) {
   return stubRoute(`GET ${path}`, { items, nextCursor: null });
 }
 
-/** Mounts the app for an agent, on the tab named `tab`. */
-export async function renderConsole(tab = 'Reports') {
+/** Mounts the app for an agent, on the report queue or the tab named `tab`. */
+export async function renderConsole(tab?: string) {
   await renderApp({ account: buildPassenger({ id: 'agent-1', role: 'agent' }) });
-  await pressTab(tab);
+  if (tab) await pressTab(tab);
 }

@@ -47,10 +47,7 @@ test('asks before leaving with unsaved changes', async () => {
 });
 
 test('leaves without a question after saving', async () => {
-  const update = await editSetting(/^Tariff/, 'Base fare', '30');
-  update.mockImplementation(
-    () => new Promise((resolve) => setTimeout(resolve, 10, OPERATOR_SETTINGS)),
-  );
+  await editSetting(/^Tariff/, 'Base fare', '30');
 
   await pressControl('Save');
 

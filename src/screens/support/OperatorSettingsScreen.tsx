@@ -1,5 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateOperatorSettings } from '../../api/support';
@@ -30,16 +30,20 @@ export function OperatorSettingsScreen({
     resetOptions: { keepDirtyValues: true },
   });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !formState.isSubmitting, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  const [isSaved, setIsSaved] = useState(false);
+
+  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const saveSettings = handleSubmit(async (texts) => {
     await submitAction(
       updateOperatorSettings(toSettingChanges(section, texts)),
       t('support.settings.savedToast'),
     );
-    if (navigation.isFocused()) navigation.goBack();
+    setIsSaved(true);
   });
 
   return (
