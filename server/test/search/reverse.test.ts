@@ -46,6 +46,10 @@ test('falls back to the nearest colonia outside every boundary', async () => {
   assert.equal(await findArea([650, 250]), 'Roma Norte');
 });
 
+test('does not name a small housing complex as an area', async () => {
+  assert.equal(await findArea([50, 650]), 'Roma Norte');
+});
+
 test('falls back to the district far from every colonia', async () => {
   assert.equal(await findArea([0, -14000]), 'Tlalpan');
 });

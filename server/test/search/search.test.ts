@@ -57,6 +57,8 @@ const SPELLINGS_BY_NAME = {
   'Metro Mezquitán': ['metro mezquitan', 'mezquitan'],
   'Museo de las Artes': ['museo artes', 'MUSA'],
   'Estadio Jalisco': ['estadio jalisco'],
+  'La Esquina del Té': ['la esquina del te'],
+  'Coto Las Palmas': ['coto palmas'],
   'Lomas de Padierna II': ['Col. Lomas de Padierna 2da'],
   'C.P. 04460': ['04460', 'cp 4460'],
 };
@@ -115,6 +117,11 @@ test('returns a mapped house without asking for confirmation', async () => {
 test('finds a house mapped as a building with a shortened addr:street', async () => {
   const [place] = await searchPlaces('Joaquín Vázquez 15');
   assertNear(place, [1020, 200], 1);
+});
+
+test('finds a house whose street is not mapped', async () => {
+  const [place] = await searchPlaces('Priv. Limón 7');
+  assertNear(place, [2200, 1500], 1);
 });
 
 test('interpolates an unmapped number and asks for confirmation', async () => {

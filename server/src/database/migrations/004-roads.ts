@@ -34,11 +34,12 @@ CREATE INDEX ON places USING gin (terms);
 CREATE INDEX ON places USING gin (terms) WHERE kind IN ('colonia', 'district', 'postcode');
 CREATE INDEX ON places USING gist (bounds);
 CREATE INDEX ON places USING gist (location) WHERE kind = 'colonia';
+CREATE INDEX ON places USING gist (location) WHERE kind = 'colonia' AND boundary IS NULL;
 CREATE INDEX ON places USING gist (location) WHERE kind = 'district';
 CREATE INDEX ON places USING gist (boundary) WHERE kind = 'colonia' AND boundary IS NOT NULL;
 
 CREATE TABLE house_numbers (
-  street_id integer,
+  street_id integer NOT NULL,
   street_name text NOT NULL,
   number integer NOT NULL,
   label text NOT NULL,

@@ -17,6 +17,7 @@ import { cleanName, getNames } from './tags.js';
 
 const MAX_HOUSE_SETBACK_METERS = 150;
 const MIN_STREET_TERM_WEIGHT = 0.5;
+const MISSING_STREET_CELL_DEGREES = 0.02;
 const TERM_BATCH_SIZE = 5000;
 
 const PLACE_FACTORIES: [FeatureCategory, (group: Feature[]) => IndexedPlace[]][] = [
@@ -57,14 +58,17 @@ function toSegmentRows({ tags, lines }: Feature): Record<string, unknown>[] {
 }
 
 function toHouseRows(house: Feature): Record<string, unknown>[] {
-  const [streetName] = getNames(house.tags, ['addr:street', 'addr:place']);
-  if (!streetName) return [];
+  const [streetName = ''] = getNames(house.tags, ['addr:street', 'addr:place']);
+  const terms = getTerms(streetName).filter(
+    (term) => getTermWeight(term) >= MIN_STREET_TERM_WEIGHT,
+  );
+  if (terms.length === 0) return [];
   return (house.tags['addr:housenumber'] ?? '').split(/[;,]/).flatMap((text) => {
     const [, label, digits] = /^\s*(?:#|no\.?)?\s*((\d{1,5})(?!\d).{0,8})$/iu.exec(text) ?? [];
     if (!label) return [];
     return {
       street_name: streetName,
-      terms: getTerms(streetName).filter((term) => getTermWeight(term) >= MIN_STREET_TERM_WEIGHT),
+      terms,
       number: Number(digits),
       label: cleanName(label),
       location: formatPoint(getFeatureCenter(house)),
@@ -72,20 +76,35 @@ function toHouseRows(house: Feature): Record<string, unknown>[] {
   });
 }
 
-/** `addr:street` is often abbreviated, so a house joins the nearby street that has all its words. */
+/** `addr:street` is often shortened, so a house is on the nearby street that has all its words. */
+const HOUSE_STREET_SQL = `
+  SELECT id, name FROM (
+    SELECT * FROM road_import.places
+    WHERE bounds && box(circle(houses.location, ${MAX_HOUSE_SETBACK_METERS / METERS_PER_DEGREE}))
+    OFFSET 0
+  ) nearby
+  WHERE kind = 'street' AND terms @> houses.terms
+  ORDER BY round(name_weight * 2), bounds <-> houses.location, importance DESC LIMIT 1`;
+
+/** Houses whose street is unmapped or named differently get a street of their own, without a line. */
+async function addMissingStreets(database: Database): Promise<void> {
+  await database.query(
+    `INSERT INTO road_import.places
+       (kind, name, terms, name_weight, importance, location, bounds, radius_meters)
+     SELECT 'street', min(street_name), terms, cardinality(terms), 0, (array_agg(location))[1],
+            box(point(min(location[0]), min(location[1])), point(max(location[0]), max(location[1]))),
+            ${MAX_HOUSE_SETBACK_METERS}
+     FROM road_import.houses WHERE NOT EXISTS (${HOUSE_STREET_SQL})
+     GROUP BY terms, round(location[0] / $cellDegrees), round(location[1] / $cellDegrees)`,
+    { cellDegrees: MISSING_STREET_CELL_DEGREES },
+  );
+}
+
 async function linkHousesToStreets(database: Database): Promise<void> {
   await database.query(
     `INSERT INTO road_import.house_numbers (street_id, street_name, number, label, location)
-     SELECT street.id, coalesce(street.name, street_name), number, label, houses.location
-     FROM road_import.houses LEFT JOIN LATERAL (
-       SELECT id, name FROM (
-         SELECT * FROM road_import.places
-         WHERE bounds && box(circle(houses.location, $setbackDegrees)) OFFSET 0
-       ) nearby
-       WHERE kind = 'street' AND terms @> houses.terms AND cardinality(houses.terms) > 0
-       ORDER BY round(name_weight * 2), bounds <-> houses.location, importance DESC LIMIT 1
-     ) street ON true`,
-    { setbackDegrees: MAX_HOUSE_SETBACK_METERS / METERS_PER_DEGREE },
+     SELECT street.id, street.name, number, label, location
+     FROM road_import.houses, LATERAL (${HOUSE_STREET_SQL}) street`,
   );
 }
 
@@ -129,6 +148,7 @@ export async function buildAddressIndex(
     houses.flatMap(toHouseRows),
   );
   await analyzeStagingTables(database, ['places', 'houses']);
+  await addMissingStreets(database);
   await linkHousesToStreets(database);
   reportProgress(`Indexed ${houseCount} house numbers`);
   await writeSearchTerms(database);

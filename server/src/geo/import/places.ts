@@ -32,6 +32,8 @@ const LONG_STREET_METERS = 5000;
 const STREET_RADIUS_METERS = 150;
 const ALIAS_IMPORTANCE_FACTOR = 0.5;
 const MIN_AREA_RADIUS_METERS = 400;
+/** A smaller outline is a housing complex. Shown as an area, it would reveal a passenger's address. */
+const MIN_COLONIA_OUTLINE_METERS = 200;
 const AREA_IMPORTANCE = 0.6;
 const POSTCODE_RADIUS_METERS = 900;
 
@@ -164,6 +166,8 @@ function createArea(feature: Feature): IndexedPlace[] {
   const bounds = getBounds(ring ?? feature.lines.flat());
   const location = getCenter(bounds);
   const cornerMeters = getDistanceMeters(location, { lat: bounds.north, lng: bounds.east });
+  if (!feature.tags.place && ring && cornerMeters < MIN_COLONIA_OUTLINE_METERS)
+    return createLandmarks([feature]);
   return [
     {
       kind: areaType.kind,

@@ -28,7 +28,8 @@ const BLOCK_OR_LOT = /\b(?:(mz|mza|mzn|manzana)|lt|lte|lote)\W*(\d+[a-z]?|[a-z]|
 const NO_NUMBER = /\bs ?\/ ?n\b|\bs\.n\b|\bsin numero\b|\bsn(?= *(?:,|$))/;
 const NUMBER_MARKER = /(?:#|\b(?:no|num|numero)\b\.?|\bn[°.]) *(?=\d)/g;
 const BETWEEN_STREETS = /(?<=\w.*)\bentre ([^,]+?) [ye] [^,]+/;
-const CORNER = /,? *(?:\b(?:casi )?(?:esq|esquina|cruce)\b\.?(?: con\b)?|[/&])/g;
+const CORNER =
+  /,? *(?:(?<!^ ?|\bla |\bel )\b(?:casi )?(?:esq|esquina|cruce)\b\.?(?: con\b)?|[/&])/g;
 const COUNTRY = /, ?(?:mexico|mex|mx)\W*$/;
 const CONNECTOR = /\/| (?:y|e|con|x) /g;
 const HOUSE_NUMBER = /(?<![\w-])(\d{1,5})(?:-\d+|[ -]?bis|-?[a-z]| [a-d](?= *$))?(?![\w°])/g;

@@ -38,6 +38,8 @@ function createTestCity() {
 
   addHouse([510, 100], 'Orizaba', '100');
   addHouse([510, 900], 'Orizaba', '200');
+  addHouse([2200, 1500], 'Privada Limón', '7');
+  city.addNode([2600, 700], { amenity: 'bar', name: 'La Esquina del Té' });
   addHouse([800, 410], 'Av. 16 de Septiembre', '82');
   addWay('1010,190 1030,190 1030,210 1010,210 1010,190', {
     building: 'house',
@@ -58,6 +60,7 @@ function createTestCity() {
     name: 'Jardines del Bosque',
   });
 
+  addWay('0,600 100,600 100,700 0,700 0,600', { landuse: 'residential', name: 'Coto Las Palmas' });
   city.addNode([100, 60], { amenity: 'cafe', name: 'Café Luna' });
   city.addNode([2020, 600], { amenity: 'cafe', name: 'Café Luna' });
   city.addNode([7300, 820], { amenity: 'bank', name: 'Banco Azul', 'addr:postcode': '04460' });
