@@ -27,7 +27,7 @@ export async function completePaidTrip(server, driver, status = 'collected') {
   const ride = await createAcceptedRide(server, { driver });
   await ride.start();
   const { id, fare } = await ride.complete();
-  await driver.api('PUT', `/trips/${id}/payment`, { status, cashCollectedMxn: fare.totalMxn });
+  await driver.api('POST', `/trips/${id}/payment`, { status, cashCollectedMxn: fare.totalMxn });
 }
 
 /** Picks `buffer` from the library, on the card of the document called `title`. */

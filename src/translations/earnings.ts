@@ -21,7 +21,6 @@ export const earnings = defineTranslations({
     bestHour: 'Mejor hora: {{description}}',
     bestDay: 'Mejor día: {{description}}',
     export: 'Exportar el mes (CSV)',
-    summaryFailed: 'No pudimos cargar tu total.',
     emptyTitles: {
       day: 'Sin viajes este día',
       week: 'Sin viajes esta semana',
@@ -49,7 +48,6 @@ export const earnings = defineTranslations({
     bestHour: 'Best hour: {{description}}',
     bestDay: 'Best day: {{description}}',
     export: 'Export month (CSV)',
-    summaryFailed: 'We could not load your total.',
     emptyTitles: {
       day: 'No trips this day',
       week: 'No trips this week',

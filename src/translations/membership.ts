@@ -12,6 +12,7 @@ export const membership = defineTranslations({
       vehicleDetails: 'Datos y placas de tu auto',
       submittedItems: 'Lo que enviaste',
       photoSent: 'Foto enviada',
+      profile: 'Nombre y foto de perfil',
       unsentChanges: 'Tienes cambios sin enviar.',
       discard: 'Descartar',
       discardTitle: '¿Descartar tus cambios?',
@@ -52,7 +53,7 @@ export const membership = defineTranslations({
       },
       ApplicationDocuments: {
         title: 'Tus documentos',
-        description: 'Completos, con buena luz y sin reflejos. Solo los ven tú y soporte.',
+        description: 'Completos, con buena luz y sin reflejos. Solo tú y soporte pueden verlos.',
       },
       ApplicationReview: {
         title: 'Revisa y envía',
@@ -192,6 +193,7 @@ export const membership = defineTranslations({
       vehicleDetails: "Your car's details and plate",
       submittedItems: 'What you sent',
       photoSent: 'Photo sent',
+      profile: 'Name and profile photo',
       unsentChanges: 'You have unsent changes.',
       discard: 'Discard',
       discardTitle: 'Discard your changes?',

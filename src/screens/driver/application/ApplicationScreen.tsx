@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { CircleUserRound } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { QueryContent } from '../../../components/ui/QueryContent';
+import { ListRow } from '../../../components/ui/Rows';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAccount } from '../../../hooks/useAccount';
@@ -20,7 +23,7 @@ export function ApplicationScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // The status comes from the account, which stays live even while the socket is down.
-  const { driver } = useAccount();
+  const { driver, name, photoUrl } = useAccount();
   const query = useApplication();
   const hasTypedDraft = useApplicationStore((state) => Object.keys(state.draft).length > 0);
   const hasDraft = hasTypedDraft || Boolean(query.data?.draftDocuments.length);
@@ -68,6 +71,14 @@ export function ApplicationScreen(): ReactElement {
               )
             }
           </QueryContent>
+          <RowGroup>
+            <ListRow
+              leading={<Avatar name={name} photoUrl={photoUrl} size={42} />}
+              title={t('membership.application.profile')}
+              subtitle={name}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          </RowGroup>
         </>
       ) : (
         <ApplicationIntro />

@@ -93,7 +93,7 @@ export function EarningsChart({
                     numberOfLines={1}
                     style={{ flex: Math.min(BARS_PER_LABEL[period], buckets.length - index) }}
                   >
-                    {period === 'day' ? `${hour} h` : dayjs(date).format('D')}
+                    {period === 'day' ? `${hour}:00` : dayjs(date).format('D')}
                   </Text>
                 ),
             )}

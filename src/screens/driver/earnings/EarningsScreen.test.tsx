@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { stubRoute } from '../../../test/fakeApi';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
 import { buildDriver } from '../../../test/fixtures';
 import { buildEarningsSummary, buildEarningsTrip } from '../../../test/membershipFixtures';
 import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
@@ -33,6 +33,18 @@ test('shows the empty state of a period without trips', async () => {
   await renderEarnings({ trips: [] });
 
   expect(await screen.findByText('No trips this week')).toBeOnTheScreen();
+});
+
+test('one retry loads the total that failed', async () => {
+  stubFailure('GET /driver/earnings', createNetworkError('ETIMEDOUT'));
+  stubRoute('GET /driver/earnings/trips', { items: [], nextCursor: null });
+  await renderWithProviders(<EarningsScreen />, { account: buildDriver() });
+  await screen.findByText('Could not load this');
+  stubRoute('GET /driver/earnings', buildEarningsSummary());
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('$217')).toBeOnTheScreen();
 });
 
 test('loads the previous period by the date that the server gave', async () => {

@@ -8,8 +8,7 @@ import { SegmentedControl } from '../../../components/ui/Choices';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, Skeleton } from '../../../components/ui/States';
-import { useEarnings } from '../../../hooks/useEarnings';
-import { Banner } from '../../../components/ui/Banner';
+import { refreshEarnings, useEarnings } from '../../../hooks/useEarnings';
 import { EarningsTripRow } from './EarningsTripRow';
 import { ExportButton } from './ExportButton';
 import { SummaryCard } from './SummaryCard';
@@ -31,6 +30,15 @@ export function EarningsScreen(): ReactElement {
     ? { period: 'day', date: selectedDate }
     : { period, date };
 
+  /** The first page loads with the summary, so that one pull or one retry refreshes both. */
+  async function fetchPage(cursor?: string): ReturnType<typeof listEarningsTrips> {
+    const [page] = await Promise.all([
+      listEarningsTrips(tripQuery, cursor),
+      !cursor && refreshEarnings({ period, date }),
+    ]);
+    return page;
+  }
+
   const header = (
     <View className="gap-stack">
       <SegmentedControl
@@ -40,12 +48,6 @@ export function EarningsScreen(): ReactElement {
         onChange={(value) => setSelection({ period: value, date: selectedDate })}
       />
       {summaryQuery.isPending && <Skeleton heights={[300]} />}
-      {summaryQuery.isLoadingError && (
-        <Banner
-          message={t('earnings.summaryFailed')}
-          action={{ label: t('common.retry'), onPress: summaryQuery.refetch }}
-        />
-      )}
       {summary && (
         <SummaryCard
           period={period}
@@ -63,7 +65,7 @@ export function EarningsScreen(): ReactElement {
     <Screen variant="tab" title={t('earnings.title')} isScrollable={false}>
       <PagedList
         queryKey={['earnings', 'trips', tripQuery]}
-        fetchPage={(cursor) => listEarningsTrips(tripQuery, cursor)}
+        fetchPage={fetchPage}
         header={header}
         renderItem={(trip, previousTrip) => (
           <EarningsTripRow
