@@ -36,6 +36,17 @@ export interface Database extends Models {
   close(): Promise<void>;
 }
 
+/**
+ * Sequelize listens for errors only some time after connecting. Without this listener, a server
+ * that stops at that moment would crash the process instead of failing the query.
+ */
+class GuardedClient extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
+
 function openReservedPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
@@ -66,6 +77,7 @@ async function commitThenRunHooks<Result>(
 export function openDatabase(databaseUrl: string, poolSize: number): Database {
   const reservedPool = openReservedPool(databaseUrl);
   const sequelize = new Sequelize(databaseUrl, {
+    dialectModule: { ...pg, Client: GuardedClient },
     logging: false,
     pool: { max: poolSize, acquire: WAIT_TIMEOUT_MS },
     dialectOptions: { ...CONNECTION_OPTIONS, options: '-c jit=off' },

@@ -33,11 +33,10 @@ export function acceptOffer(context: Context, driverId: string, offerId: string)
     const now = clock.now();
     const profile = await database.DriverProfile.findByPk(driverId, {
       lock: ROW_LOCK,
-      rejectOnEmpty: true,
       transaction,
     });
     const isAvailable =
-      profile.online && !(await findActiveTrip(context, driverId, 'driver', transaction));
+      profile?.online && !(await findActiveTrip(context, driverId, 'driver', transaction));
     if (offer.response !== 'pending' || offer.expiresAt <= now || !isAvailable) {
       throw new ConflictError(
         'offer_unavailable',
