@@ -18,7 +18,10 @@ import { DEV_ENVIRONMENT } from './settings.js';
 /** Prepares the database and roads, and returns the app with stand-in senders and the dev routes. */
 export async function createDevApp(clock: Clock): Promise<App & { senders: LogSenders }> {
   const settings = parseSettings({ ...DEV_ENVIRONMENT, ...process.env });
-  const logger = pino({ level: settings.LOG_LEVEL }, PinoPretty({ ignore: 'pid,hostname' }));
+  const logger = pino(
+    { level: settings.LOG_LEVEL },
+    PinoPretty({ ignore: 'pid,hostname,requestId,userId', singleLine: true }),
+  );
   const senders = createLogSenders(logger);
   const dependencies = {
     ...createDependencies(settings, clock),

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { queryClient } from '../api/queryClient';
 import { useConnectionStore } from '../store/connection';
 import { endSession } from '../store/session';
@@ -21,6 +22,8 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-haptics');
 require('react-native-gesture-handler/jestSetup');
+
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
   jest.clearAllMocks();

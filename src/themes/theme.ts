@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, type TextStyle } from 'react-native';
 import tokens from './tokens.json';
 
 export type Colors = typeof tokens.colors.light;
@@ -40,8 +41,14 @@ export const TEXT_STYLES = {
 export const FLOATING_SHADOW = { boxShadow: '0 4px 14px rgba(23, 21, 15, 0.16)' };
 export const SHEET_SHADOW = { boxShadow: '0 -8px 28px rgba(23, 21, 15, 0.14)' };
 
+function subscribeToScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** Subscribes once. The preview's `useColorScheme` resubscribes on each render and can miss a change. */
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(subscribeToScheme, () => Appearance.getColorScheme() === 'dark');
 }
 
 /** For values that cannot take a class name, such as SVG and map colors. */
