@@ -71,7 +71,7 @@ test('a safety report arrives live, shows the chat and is resolved with a note',
   await passenger.api('POST', `/trips/${trip.id}/safety-alert`);
   await pressButton(agent, 'View live trip');
   await expect(agent.getByText('Por aquí no es')).toBeVisible();
-  await submitReason(agent, 'Resolve report', 'We called you both.');
+  await submitReason(agent, 'Resolve report', 'We called you both.', 'Mark as resolved');
 
   await expect(agent.getByText('No open reports')).toBeVisible();
   await agent.getByRole('tab', { name: 'Resolved' }).click();

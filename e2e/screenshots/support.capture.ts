@@ -112,7 +112,7 @@ test('reports', async ({ server, openApp }) => {
   await pressButton(page, 'Cerrar');
   await captureAt(page, 'Seguir editando', 'report-discard');
   await pressButton(page, 'Seguir editando');
-  await pressButton(page, 'Resolver reporte');
+  await pressButton(page, 'Marcar como resuelto');
   await pressTab(page, 'Resueltos');
   await captureAt(page, /^Hablamos/, 'reports-resolved');
 });
@@ -208,7 +208,7 @@ test('operations', async ({ server, openApp }) => {
   await pressButton(page, 'Guardar');
   await pressButton(page, /^Plan mensual/);
   await page
-    .getByLabel('Instrucciones de pago')
+    .getByRole('textbox', { name: 'Instrucciones de pago' })
     .fill('Transfiere a Parejo SA de CV y usa tu referencia.');
   await captureScreen(page, 'support-plan');
   await pressButton(page, 'Guardar');

@@ -57,7 +57,12 @@ test('counts what waits in each queue', async () => {
 
   const counts = await expectSuccess((await createAgent(server)).get('/support/queues'));
 
-  assert.deepEqual(counts, { openReportCount: 0, applicationCount: 1, stuckTripCount: 1 });
+  assert.deepEqual(counts, {
+    openReportCount: 0,
+    applicationCount: 1,
+    stuckTripCount: 1,
+    serverTime: server.clock.now().toISOString(),
+  });
 });
 
 test("leaves voided and unpaid fares out of today's total", async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Person } from '../../api/support';
 import { formatShortDate } from '../../utils/dates';
-import { formatPhone, formatVehicle, getGenderContext, joinParts } from '../../utils/format';
+import { formatPhone, getGenderContext, joinParts } from '../../utils/format';
 import { AgentSubscriptionCard } from '../membership/AgentSubscriptionCard';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
@@ -61,7 +61,7 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
         {person.phone !== null && (
           <DetailRow label={t('support.people.phone')} value={formatPhone(person.phone)} />
         )}
-        {takesTrips && (
+        {takesTrips && !isDeleted && (
           <DetailRow
             label={t('support.people.rating')}
             value={
@@ -91,7 +91,6 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
                 driver &&
                 joinParts(
                   t(`support.applications.statuses.${driver.applicationStatus}`),
-                  formatVehicle(driver.vehicle),
                   driver.vehicle.plate,
                 )
               }

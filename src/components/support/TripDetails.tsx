@@ -91,8 +91,6 @@ export function TripDetails({
         <>
           <TripFlag trip={trip} variant="banner" />
           <TripMap trip={trip} />
-          <RouteCard trip={trip} />
-          <TripActions trip={trip} />
           <Section title={t('support.trips.people')}>
             {[trip.passenger, trip.driver].map(
               (person) =>
@@ -104,6 +102,10 @@ export function TripDetails({
                   />
                 ),
             )}
+          </Section>
+          <Section title={t('support.trips.title')}>
+            <RouteCard trip={trip} />
+            <TripActions trip={trip} />
           </Section>
           {trip.driver && (
             <Section title={t('support.trips.chat')}>

@@ -1,4 +1,4 @@
-import { SignalLow, TrendingUp } from 'lucide-react-native';
+import { LocateOff, TrendingUp } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SupportTripSummary } from '../../api/support';
@@ -20,7 +20,7 @@ export function TripFlag({
   const { t } = useTranslation();
   const now = useServerNow(REFRESH_INTERVAL_MS);
   if (!trip.silentSince && !trip.hasHighFare) return null;
-  const icon = trip.silentSince ? SignalLow : TrendingUp;
+  const icon = trip.silentSince ? LocateOff : TrendingUp;
   const message = trip.silentSince
     ? t('support.trips.silentFor', {
         duration: formatDuration((now - Date.parse(trip.silentSince)) / 1000),

@@ -13,12 +13,13 @@ import {
 } from '../../api/support';
 import type { Schemas } from '../../api/types';
 import { showToast } from '../../hooks/useAsyncAction';
+import { synchronizeClock } from '../../store/connection';
 import { isActiveStatus } from '../../utils/tripStatus';
 
 const POLL_INTERVAL_MS = 5000;
 const QUEUE_POLL_INTERVAL_MS = 30_000;
 
-/** Positions, trip statuses and totals change without a `support` event, so the focused screen polls. */
+/** Positions, statuses, totals and profiles can change without a `support` event, so the focused screen polls. */
 export function usePolling(queryName: string, isEnabled = true): void {
   const isPolling = useIsFocused() && isEnabled;
   useEffect(() => {
@@ -55,7 +56,11 @@ export async function submitAction(
 export function useQueueCounts(): Schemas['QueueCounts'] | undefined {
   return useQuery({
     queryKey: ['support', 'queues'],
-    queryFn: getQueueCounts,
+    async queryFn() {
+      const counts = await getQueueCounts();
+      synchronizeClock(counts.serverTime);
+      return counts;
+    },
     refetchInterval: QUEUE_POLL_INTERVAL_MS,
   }).data;
 }

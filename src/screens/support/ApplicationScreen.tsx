@@ -5,7 +5,7 @@ import type { Person } from '../../api/support';
 import { ApplicationDecision } from '../../components/support/ApplicationDecision';
 import { DocumentGrid } from '../../components/support/DocumentGrid';
 import { PersonCard } from '../../components/support/PersonCard';
-import { usePerson } from '../../components/support/queries';
+import { usePerson, usePolling } from '../../components/support/queries';
 import { Section } from '../../components/support/Section';
 import { Banner } from '../../components/ui/Banner';
 import { RowGroup } from '../../components/ui/Card';
@@ -63,6 +63,7 @@ export function ApplicationScreen({
   // A cached copy may be outdated, so the review starts at the first revision fetched for this screen.
   const isUnderReview =
     query.isFetchedAfterMount && applicant?.driver?.applicationStatus === 'submitted';
+  usePolling('person', isUnderReview);
   return (
     <Screen
       title={t('support.applications.title')}

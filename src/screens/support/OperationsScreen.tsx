@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { CarFront, ChevronRight, Route, SignalLow, type LucideIcon } from 'lucide-react-native';
+import { CarFront, ChevronRight, Route, LocateOff, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -57,7 +57,7 @@ function Overview({ operations }: { operations: Schemas['Operations'] }): ReactE
     <>
       {stuckTripCount > 0 && (
         <Banner
-          icon={SignalLow}
+          icon={LocateOff}
           message={t('support.operations.stuckTrips', { count: stuckTripCount })}
           action={{ label: t('support.operations.review'), onPress: () => openTrips('stuck') }}
         />

@@ -56,8 +56,9 @@ test('keeps the note when resolving fails', async () => {
   await openReport();
   await typeNote('Hablamos con ambos');
 
-  await pressControl('Resolve report');
+  await pressControl('Mark as resolved');
 
+  expect(await screen.findByText('The connection is slow. Try again.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Hablamos con ambos')).toBeOnTheScreen();
 });
 
@@ -66,7 +67,7 @@ test('does not send a blank note', async () => {
   await openReport();
   await typeNote('  ');
 
-  await pressControl('Resolve report');
+  await pressControl('Mark as resolved');
 
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
   expect(resolve).not.toHaveBeenCalled();

@@ -52,6 +52,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'SupportReport'>
           title={t('support.reports.resolve')}
           hint={t('support.reports.noteHint')}
           fieldLabel={t('support.reports.note')}
+          submitLabel={t('support.reports.markResolved')}
           isDestructive={false}
           onSubmit={submitNote}
           onClose={() => setIsResolving(false)}

@@ -1,10 +1,11 @@
 export const sql = `
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Lower case without accents. unaccent() is not immutable, so an index cannot use it.
+-- Lower case without accents. unaccent() is not immutable, so a generated column cannot use it.
 CREATE FUNCTION normalize_person_name(name text) RETURNS text IMMUTABLE PARALLEL SAFE
   RETURN lower(regexp_replace(normalize(name, NFD), '[\\u0300-\\u036f]', '', 'g'));
-CREATE INDEX users_name_search ON users USING gin (normalize_person_name(name) gin_trgm_ops);
+ALTER TABLE users ADD search_name text GENERATED ALWAYS AS (normalize_person_name(name)) STORED;
+CREATE INDEX users_name_search ON users USING gin (search_name gin_trgm_ops);
 CREATE INDEX users_phone_search ON users USING gin (phone gin_trgm_ops);
 CREATE INDEX users_newest ON users (created_at, id);
 CREATE INDEX driver_profiles_plate_search ON driver_profiles USING gin (replace(plate, '-', '') gin_trgm_ops);

@@ -1,9 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import { RULES } from '../../config/rules.js';
-import { CoordinatesSchema, createTextSchema } from '../common.js';
+import { CoordinatesSchema, createTextSchema, TimestampSchema } from '../common.js';
 
 export const QueueCountsSchema = z
-  .object({ openReportCount: z.int(), applicationCount: z.int(), stuckTripCount: z.int() })
+  .object({
+    openReportCount: z.int(),
+    applicationCount: z.int(),
+    stuckTripCount: z.int(),
+    serverTime: TimestampSchema,
+  })
   .openapi('QueueCounts');
 
 export const OperationsSchema = z

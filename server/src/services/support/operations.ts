@@ -23,14 +23,15 @@ async function queryTotals<Totals extends object>(
   return totals;
 }
 
-export function getQueueCounts(context: Context): Promise<QueueCounts> {
-  return queryTotals(
+export async function getQueueCounts(context: Context): Promise<QueueCounts> {
+  const counts = await queryTotals<Omit<QueueCounts, 'serverTime'>>(
     context,
     `SELECT (SELECT count(*)::int FROM reports WHERE status = 'open') AS "openReportCount",
        (SELECT count(*)::int FROM driver_profiles WHERE application_status = 'submitted') AS "applicationCount",
        (SELECT count(*)::int FROM trips WHERE ${TRIP_FILTER_SQL.stuck}) AS "stuckTripCount"`,
     { stuckBefore: getStuckBefore(context) },
   );
+  return { ...counts, serverTime: context.clock.now().toISOString() };
 }
 
 /** Totals the trips that ended today in the operator's time zone. */
@@ -82,9 +83,9 @@ export async function listOnlineDrivers(
 ): Promise<Page<PersonSummary>> {
   const rows = await context.database.query<{ id: string }>(
     `SELECT id FROM driver_profiles JOIN users ON users.id = user_id
-     WHERE online AND ($cursor::uuid IS NULL OR (normalize_person_name(name), id) >
-       (SELECT normalize_person_name(name), id FROM users WHERE id = $cursor))
-     ORDER BY normalize_person_name(name), id LIMIT $limit + 1`,
+     WHERE online AND ($cursor::uuid IS NULL OR (search_name, id) >
+       (SELECT search_name, id FROM users WHERE id = $cursor))
+     ORDER BY search_name, id LIMIT $limit + 1`,
     { cursor: cursor ?? null, limit },
   );
   return loadPeoplePage(context, rows, limit);

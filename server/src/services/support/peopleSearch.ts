@@ -19,7 +19,7 @@ function buildMatchQuery(search: string): { sql: string; bind: Record<string, st
     .split(/\s+/)
     .map((word, index) => [`word${index}`, createContainsPattern(word)]);
   const nameConditions = wordEntries.map(
-    ([name]) => `normalize_person_name(name) LIKE normalize_person_name($${name})`,
+    ([name]) => `search_name LIKE normalize_person_name($${name})`,
   );
   const compactText = text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
   const isFragment = compactText.length >= MIN_FRAGMENT_LENGTH;
