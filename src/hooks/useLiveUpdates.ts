@@ -9,8 +9,11 @@ import { setAccount, useSessionStore } from '../store/session';
 
 const POLL_INTERVAL_MS = 5000;
 
-/** With the socket up, a slower poll recovers any event that was lost between server instances. */
-const CONNECTED_POLL_INTERVAL_MS = 30_000;
+/**
+ * With the socket up, a slower poll recovers any event that was lost between server instances.
+ * A driver needs it less, because each ping's response carries the offer or the trip's version.
+ */
+const CONNECTED_POLL_INTERVALS_MS = { passenger: 30_000, driver: 120_000 };
 
 const RESOURCES: Schemas['Resource'][] = [
   'account',
@@ -49,7 +52,7 @@ export function useLiveUpdates(): void {
     queryKey: ['live'],
     enabled: role === 'passenger' || role === 'driver',
     queryFn: () => refreshLiveState().then(() => null),
-    refetchInterval: CONNECTED_POLL_INTERVAL_MS,
+    refetchInterval: CONNECTED_POLL_INTERVALS_MS[role === 'driver' ? 'driver' : 'passenger'],
   });
 
   useEffect(() => {

@@ -7,6 +7,9 @@ import { streetRoutes } from './streets.js';
 
 /** Mounted under `/dev`, by the dev and end-to-end entries only. */
 export const devRoutes = new Hono<AppEnvironment>()
+  .get('/privacy-notice', (c) =>
+    c.text('Set PRIVACY_NOTICE_URL to the address of your privacy notice.'),
+  )
   .route('/', loginRoutes)
   .route('/', streetRoutes)
   .route('/', pushRoutes)

@@ -12,6 +12,7 @@ export function createClient(server: TestServer, token?: string) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(server.url + path, {
       method,
+      redirect: 'manual',
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
