@@ -29,7 +29,7 @@ watcherPageRoutes.use(
       styleSrc: ["'self'"],
       fontSrc: ["'self'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
-      workerSrc: ['blob:'],
+      workerSrc: ["'self'"],
       connectSrc: ["'self'", ...MAPBOX_ORIGINS],
       baseUri: ["'none'"],
       formAction: ["'none'"],
