@@ -38,7 +38,7 @@ interface RouterOptions {
   database: Database;
   clock: Clock;
   roadDataDirectory: string;
-  timeZone?: string;
+  timeZone: string;
 }
 
 function toLocation({ lat, lng }: Coordinates): { lat: number; lon: number } {
@@ -55,7 +55,7 @@ export function createValhallaRouter({
   database,
   clock,
   roadDataDirectory,
-  timeZone = 'America/Mexico_City',
+  timeZone,
 }: RouterOptions): Router {
   const enqueueCall = createEngineQueue();
   let loaded: { versionId: string; actor: Actor } | undefined;
