@@ -12,6 +12,7 @@ CREATE INDEX driver_profiles_plate_search ON driver_profiles USING gin (replace(
 
 CREATE INDEX trips_live ON trips (requested_at, id)
   WHERE status IN ('requested', 'accepted', 'arrived', 'in_progress');
+-- Queries use this index only while its ratio equals RULES.highFareRatio.
 CREATE INDEX trips_high_fare ON trips (requested_at, id)
   WHERE fare_final_mxn > fare_estimate_mxn * 1.5 AND NOT fare_voided;
 
