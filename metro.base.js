@@ -13,5 +13,6 @@ exports.createMetroConfig = (projectRoot) => {
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/themes/global.css'),
     inlineRem: 16,
+    disableTypeScriptGeneration: true,
   });
 };

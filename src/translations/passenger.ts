@@ -79,6 +79,8 @@ export const passenger = defineTranslations({
     driverCancelledHint: 'No se te cobra nada. Podemos buscar a alguien más.',
     cancelled: 'Viaje cancelado',
     cancelledHint: 'No se te cobra nada.',
+    closedBySupport: 'Soporte cerró el viaje',
+    closedBySupportHint: 'No se te cobra nada.',
     requestAgain: 'Pedir otro viaje',
     notNow: 'Ahora no',
     live: {
@@ -190,6 +192,8 @@ export const passenger = defineTranslations({
     driverCancelledHint: 'You pay nothing. We can look for someone else.',
     cancelled: 'Trip cancelled',
     cancelledHint: 'You pay nothing.',
+    closedBySupport: 'Support closed the trip',
+    closedBySupportHint: 'You pay nothing.',
     requestAgain: 'Request again',
     notNow: 'Not now',
     live: {

@@ -131,3 +131,9 @@ test('shows the rounding line in the final fare', async () => {
 
   expect(await screen.findByText('-$0.25')).toBeOnTheScreen();
 });
+
+test('does not blame the driver for a trip that support closed', async () => {
+  await openTrip({ status: 'cancelled_driver', cancelReason: 'closed_by_support' });
+
+  expect(screen.getByText('Support closed the trip')).toBeOnTheScreen();
+});

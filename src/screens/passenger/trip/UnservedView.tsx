@@ -11,10 +11,11 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { applyTrip, dismissTrip } from '../../../store/trip';
 import { RequestCard } from './RequestCard';
 
-function getMessageKey({
-  status,
-  womenOnly,
-}: Trip): 'noDriver' | 'noWomanDriver' | 'driverCancelled' | 'cancelled' {
+type MessageKey =
+  'noDriver' | 'noWomanDriver' | 'driverCancelled' | 'closedBySupport' | 'cancelled';
+
+function getMessageKey({ status, womenOnly, cancelReason }: Trip): MessageKey {
+  if (cancelReason === 'closed_by_support') return 'closedBySupport';
   if (status === 'no_driver') return womenOnly ? 'noWomanDriver' : 'noDriver';
   return status === 'cancelled_driver' ? 'driverCancelled' : 'cancelled';
 }
