@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, pressButton, test } from './support/fixtures';
 import { createAcceptedRide } from './support/rides';
 
@@ -24,6 +25,18 @@ test("a driver's quick reply is badged until the passenger reads it", async ({
   await expect(driverPage.getByLabel(/^You: There is traffic · .* · Read$/)).toBeVisible();
   await pressButton(passengerPage, 'Back');
   await expect(chatButton).toHaveText('Message');
+});
+
+test('the preview of a message leaves the safety button uncovered', async ({ server, openApp }) => {
+  const { passenger, driver, trip } = await createAcceptedRide(server);
+  const page = await openApp({ session: passenger });
+  const safetyButton = await page.getByRole('button', { name: 'Safety' }).boundingBox();
+
+  await driver.api('POST', `/trips/${trip.id}/messages`, { id: randomUUID(), text: 'Hola' });
+
+  await expect
+    .poll(async () => (await page.getByText('Mariana: Hola').boundingBox()).y)
+    .toBeGreaterThan(safetyButton.y + safetyButton.height);
 });
 
 test('a message written offline survives a restart and is delivered once', async ({

@@ -3,15 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import type { Trip } from '../api/types';
 import { useServices } from '../services/AppServices';
 import { flushChatOutbox, getChatQueryOptions, isUnreadMessage, useChatStore } from '../store/chat';
 import { useIsConnected } from '../store/connection';
-import { showToast } from './useAsyncAction';
 
 const RETRY_INTERVAL_MS = 5000;
 const MAX_PREVIEW_LENGTH = 80;
 const NOTIFICATION_ID = 'chat';
+
+/** Clears the controls at the top of the map, so that messages cannot keep the safety button covered. */
+const PREVIEW_TOP_OFFSET = 112;
 
 function getPreview(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '));
@@ -37,6 +41,7 @@ function useOutboxDelivery(): void {
 export function useChatUpdates(trip: Trip): number {
   const { t } = useTranslation();
   const { notifications } = useServices();
+  const topOffset = useSafeAreaInsets().top + PREVIEW_TOP_OFFSET;
   const isFocused = useIsFocused();
   const unreadMessages = useQuery(getChatQueryOptions(trip.id)).data?.filter(isUnreadMessage) ?? [];
   const latestMessage = unreadMessages.at(-1);
@@ -51,8 +56,9 @@ export function useChatUpdates(trip: Trip): number {
     const preview = getPreview(latestMessage.text);
     if (AppState.currentState === 'background')
       void notifications.show({ id: NOTIFICATION_ID, title: senderName, body: preview });
-    else if (isFocused) showToast(`${senderName}: ${preview}`);
-  }, [latestMessage, senderName, isFocused, notifications]);
+    else if (isFocused)
+      Toast.show({ type: 'message', text1: `${senderName}: ${preview}`, topOffset });
+  }, [latestMessage, senderName, isFocused, topOffset, notifications]);
 
   useEffect(() => {
     if (hasUnreadMessages) return () => void notifications.dismiss(NOTIFICATION_ID);

@@ -54,7 +54,7 @@ function Conversation({ trip }: { trip: ContactTrip }): ReactElement {
   const lastUnreadMessage = messages.filter(isUnreadMessage).at(-1);
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
-  // The preview of a new message would cover the header.
+  // The preview of a new message would cover the conversation.
   useEffect(() => Toast.hide(), []);
   useReadReceipt(trip.id, lastUnreadMessage?.id);
   useAnnouncement(lastUnreadMessage && `${name}: ${lastUnreadMessage.text}`);

@@ -152,6 +152,16 @@ test('replaces a connected call when the other party dials again', async () => {
   expect(useFakeVoiceStore.getState().listeners).toBeNull();
 });
 
+test('keeps a repeated call minimized when the previous one was', async () => {
+  await renderIncomingCall();
+  await pressControl('View the trip without hanging up');
+  await receiveSignal({ kind: 'end', reason: 'hung_up' });
+
+  await receiveSignal({ kind: 'invite' }, HIGHEST_CALL_ID);
+
+  expect(getCall()).toMatchObject({ phase: 'incoming', isMinimized: true });
+});
+
 test('ends the call with the reason of a refused signal', async () => {
   await renderOutgoingCall();
 

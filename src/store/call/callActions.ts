@@ -85,9 +85,13 @@ function receiveInvite(voice: VoiceService, { tripId, callId }: Schemas['CallMes
     case 'connecting':
       // A late invite of the call that lost that comparison.
       return;
-    default:
+    default: {
+      // Staying minimized keeps repeated calls from covering the trip's safety button.
+      const isMinimized = useCallStore.getState().call?.isMinimized ?? false;
       // A new invite during a call means that the other party's app restarted.
-      return openSession(voice, trip, callId).ring();
+      openSession(voice, trip, callId).ring();
+      updateCall({ isMinimized });
+    }
   }
 }
 
