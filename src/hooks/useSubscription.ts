@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import i18next from 'i18next';
 import { useEffect } from 'react';
 import { isSocketReady } from '../api/eventSocket';
 import type { Subscription, SubscriptionStatus } from '../api/subscriptions';
 import { useServices } from '../services/AppServices';
 import { useApplicationStore } from '../store/application';
+import { showToast } from './useAsyncAction';
 
 export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
@@ -23,13 +25,14 @@ export function useSubscription(): UseQueryResult<Subscription> {
   });
 }
 
-/** Opens the Subscription screen once for a newly approved driver who cannot drive yet. */
+/** Takes a newly approved driver to Subscription, once, or announces the approval to a subscribed one. */
 export function useSubscriptionLanding(status: SubscriptionStatus | undefined): void {
   const navigation = useNavigation();
   const wasApplicant = useApplicationStore((state) => state.wasApplicant);
   useEffect(() => {
     if (!wasApplicant || !status) return;
     useApplicationStore.setState({ wasApplicant: false });
-    if (!allowsDriving(status)) navigation.navigate('Subscription');
+    if (allowsDriving(status)) showToast(i18next.t('membership.application.approvedNotice'));
+    else navigation.navigate('Subscription');
   }, [navigation, status, wasApplicant]);
 }

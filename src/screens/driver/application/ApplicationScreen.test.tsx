@@ -6,6 +6,7 @@ import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../..
 import { buildDriver } from '../../../test/fixtures';
 import {
   buildApplication,
+  buildSubscription,
   EMPTY_APPLICATION,
   NO_SUBSCRIPTION,
 } from '../../../test/membershipFixtures';
@@ -140,3 +141,12 @@ test.each(['Correct a detail', 'Account'])(
     expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   },
 );
+
+test('tells a subscribed driver of a new approval', async () => {
+  stubRoute('GET /driver/subscription', buildSubscription());
+  await renderApplicant('submitted');
+
+  await act(async () => setAccount(buildDriver()));
+
+  expect(await screen.findByText(/We approved your application/)).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { Banknote, CalendarCheck, Clock } from 'lucide-react-native';
+import { BadgeCheck, Banknote, CalendarCheck, Clock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Subscription } from '../../../api/subscriptions';
@@ -26,7 +26,7 @@ export function SubscriptionDetails({
   if (!currentPeriodEnd || !usableUntil) {
     return (
       <>
-        <Banner message={t('membership.errors.subscription_inactive')} />
+        <Banner tone="primary" icon={BadgeCheck} message={t('membership.subscription.welcome')} />
         <RowGroup>
           {BENEFITS.map(({ name, icon }) => (
             <ListRow

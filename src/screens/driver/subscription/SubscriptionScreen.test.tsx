@@ -23,7 +23,7 @@ function renderSubscription(subscription, service = operatorSubscriptionService)
 }
 
 test.each([
-  [NO_SUBSCRIPTION, 'You need an active subscription to go online.'],
+  [NO_SUBSCRIPTION, 'Your application is approved. Subscribe to go online.'],
   [buildSubscription(), 'Next renewal'],
   [buildSubscription({ status: 'past_due' }), 'You can drive until Sunday, February 14 at 12:00.'],
   [buildSubscription({ status: 'cancelled' }), 'Ends on'],
