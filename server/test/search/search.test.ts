@@ -22,7 +22,15 @@ const SPELLINGS_BY_NAME = {
   'Calle General Joaquín Vázquez': ['Gral. Joaquin Vazquez', 'basques', 'J. Vázquez', 'joaq vazq'],
   'Calzada del Hueso': ['Calz. del Hueso', 'Blvd. del Hueso', 'calz ueso'],
   'Eje 10 Sur': ['eje vial 10 sur'],
-  'Calle Orizaba': ['orizaba', 'orizba', 'orizzaba', 'oriz', 'Orizaba #', 'Orizaba, México'],
+  'Calle Orizaba': [
+    'orizaba',
+    'orizba',
+    'avendia orizaba',
+    'orizzaba',
+    'oriz',
+    'Orizaba #',
+    'Orizaba, México',
+  ],
   'Cerrada Orizaba': ['Cda. Orizaba'],
   'Calle Buenavista': ['buena vista'],
   'Calle Madero': ['madero'],
@@ -168,6 +176,10 @@ test('lists a street of several ways once', async () => {
 
 test('lists a landmark mapped as a node and as a building once', async () => {
   assert.equal((await searchPlaces('Museo de las Artes')).length, 1);
+});
+
+test('lists a station and its platform once', async () => {
+  assert.equal((await searchPlaces('Metro Mezquitán')).length, 1);
 });
 
 test('chooses among branches of a business by the typed street', async () => {

@@ -2,8 +2,8 @@ import type { IndexKind } from '../search/candidates.js';
 import { getTerms } from '../search/terms.js';
 import type { OsmTags } from './readExtract.js';
 
-/** Leaves room for a house number and colonia within the API's limit on an address. */
-const MAX_NAME_LENGTH = 100;
+/** Keeps the label of an intersection, two names and a number, within `RULES.maxAddressLength`. */
+const MAX_NAME_LENGTH = 85;
 const NAME_KEYS = 'name name:es alt_name official_name short_name loc_name old_name'.split(' ');
 
 /** The importance of each class of road that cars use. */

@@ -2,11 +2,13 @@ import type { Database } from '../../database/database.js';
 import { decodePolyline, type Coordinates } from '../coordinates.js';
 import { formatBox, type Bounds, type Line } from './geometry.js';
 import { getPhraseWeight, matchName } from './matchName.js';
-import { getTermWeight } from './terms.js';
+
 import type { Token } from './vocabulary.js';
 
 /** How many places one lookup may rank. It keeps common words from slowing a large index. */
 const MAX_SCANNED_PLACE_COUNT = 3000;
+/** When even the rarest word is common, only this many matches nearest to the focus are ranked. */
+const NEAREST_PLACE_COUNT = 600;
 const MIN_NAME_SCORE = 0.3;
 
 export const AREA_KINDS = ['colonia', 'district', 'postcode'] as const;
@@ -42,6 +44,7 @@ export interface CandidateRequest {
   focus: Bounds[];
   limit: number;
   houseNumber?: number | null;
+  requiredTerm?: string;
 }
 
 interface CandidateRow
@@ -69,7 +72,7 @@ function createFilter(tokens: Token[]): { sql: string; isSelective: boolean } {
     .map((token, index) => ({ ...token, sql: `terms && $terms${index}::text[]` }))
     .filter((token) => token.placeCount > 0)
     .sort((first, second) => first.placeCount - second.placeCount);
-  const proper = known.filter((token) => getTermWeight(token.term) === 1);
+  const proper = known.filter((token) => token.isProper);
   const anchors = proper.length > 0 ? proper : known;
   let scannedCount = 0;
   const rare = anchors.filter(
@@ -121,11 +124,13 @@ export async function findCandidates(
   database: Database,
   request: CandidateRequest,
 ): Promise<Candidate[]> {
-  const { tokens, kinds, focus, limit, houseNumber } = request;
+  const { tokens, kinds, focus, limit, houseNumber, requiredTerm } = request;
   const filter = createFilter(tokens);
   if (!filter.sql) return [];
-  const scanOrder =
-    !filter.isSelective && focus.length > 0 ? 'ORDER BY bounds <-> center($focus0::box)' : '';
+  const scanLimit =
+    filter.isSelective || focus.length === 0
+      ? `LIMIT ${2 * MAX_SCANNED_PLACE_COUNT}`
+      : `ORDER BY bounds <-> center($focus0::box) LIMIT ${NEAREST_PLACE_COUNT}`;
   const rows = await database.query<CandidateRow>(
     `SELECT id, kind, name, array_to_string(terms, ' ') AS terms, importance, polylines,
             radius_meters AS "radiusMeters", location[1] AS lat, location[0] AS lng,
@@ -135,13 +140,14 @@ export async function findCandidates(
      FROM (
        SELECT * FROM (
          SELECT * FROM places WHERE kind = ANY($kinds) AND (${filter.sql})
-         ${scanOrder} LIMIT ${2 * MAX_SCANNED_PLACE_COUNT}
+         ${requiredTerm ? 'AND terms @> ARRAY[$requiredTerm::text]' : ''} ${scanLimit}
        ) scanned ORDER BY ${createRankExpression(request)} DESC, id LIMIT $limit
      ) ranked`,
     {
       kinds,
       limit,
       houseNumber,
+      requiredTerm,
       ...Object.fromEntries([
         ...tokens.map((token, index) => [`term${index}`, token.term]),
         ...tokens.map((token, index) => [`terms${index}`, [...token.similarities.keys()]]),

@@ -47,7 +47,7 @@ export function matchName(tokens: Token[], terms: string[]): number {
       if (similarity === bestSimilarity) matchedTerms.add(terms[index] ?? '');
     });
     const termIndex = similarities.indexOf(bestSimilarity);
-    if (getTermWeight(token.term) < 1) continue;
+    if (!token.isProper) continue;
     if (termIndex < previousIndex) orderFactor = WORD_ORDER_FACTOR;
     previousIndex = termIndex;
   }

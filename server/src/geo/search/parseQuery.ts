@@ -24,7 +24,7 @@ const LOCALITY_START = new RegExp(
 const POSTCODE =
   /\b(?:c\.? ?p|codigo postal)\W*(\d{4,5})\b|(?<=^|,.*|\d.* )\b(\d{5})\b|\b(0\d{4})\b/;
 const INTERIOR = /\b(?:int|depto|dpto|departamento|piso|local|edif)\b\W*(?:\d+\w?|[a-z]\W?\d*)\b/g;
-const BLOCK_OR_LOT = /\b(?:(mz|mza|mzn|manzana)|lt|lte|lote)\W*(\d+[a-z]?|[a-z]|[ivx]+)\b/g;
+const BLOCK_OR_LOT = /\b(?:(mz|mza|mzn|manzana)|lt|lte|lote)\W*(\d{1,5}[a-z]?|[a-z]|[ivx]{2,6})\b/g;
 const NO_NUMBER = /\bs ?\/ ?n\b|\bs\.n\b|\bsin numero\b|\bsn(?= *(?:,|$))/;
 const NUMBER_MARKER = /(?:#|\b(?:no|num|numero)\b\.?|\bn[°.]) *(?=\d)/g;
 const BETWEEN_STREETS = /(?<=\w.*)\bentre ([^,]+?) [ye] [^,]+/;
@@ -32,7 +32,7 @@ const CORNER =
   /,? *(?:(?<!^ ?|\bla |\bel )\b(?:casi )?(?:esq|esquina|cruce)\b\.?(?: con\b)?|[/&])/g;
 const COUNTRY = /, ?(?:mexico|mex|mx)\W*$/;
 const CONNECTOR = /\/| (?:y|e|con|x) /g;
-const HOUSE_NUMBER = /(?<![\w-])(\d{1,5})(?:-\d+|[ -]?bis|-?[a-z]| [a-d](?= *$))?(?![\w°])/g;
+const HOUSE_NUMBER = /(?<![\w-])(\d{1,5})(?:-\d{1,5}|[ -]?bis|-?[a-z]| [a-d](?= *$))?(?![\w°])/g;
 
 export interface HouseNumber {
   /** Null for "s/n" and for a block and lot, which have no position along the street. */
@@ -52,7 +52,7 @@ export interface Interpretation {
   requiredNumber?: string;
   /** `area` follows "Col."; `landmark` reads the whole query, commas included, as one name. */
   subjectKind?: 'area' | 'landmark';
-  /** The text does not mark where the subject ends. Tried only when other readings do poorly. */
+  /** An unlikely reading, which is tried only when the others do poorly. */
   isGuess?: boolean;
 }
 
@@ -135,7 +135,7 @@ function getLotLabel(text: string): string {
   const lots = [...text.matchAll(BLOCK_OR_LOT)].map(
     ([, blockMarker, value = '']) => `${blockMarker ? 'Mz' : 'Lt'} ${value.toUpperCase()}`,
   );
-  return lots.join(' ') || (NO_NUMBER.test(text) ? 's/n' : '');
+  return lots.slice(0, 2).join(' ') || (NO_NUMBER.test(text) ? 's/n' : '');
 }
 
 /** Splits `text` where a comma is, or would be in a carefully written address. */
@@ -198,6 +198,7 @@ export function parseQuery(query: string): ParsedQuery {
         houseNumber: lot,
         requiredNumber,
         subjectKind: mainIndex < 0 ? 'area' : undefined,
+        isGuess: mainPart.includes('/'),
       },
       ...intersections,
       ...numbered,

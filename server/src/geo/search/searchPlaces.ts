@@ -124,14 +124,13 @@ async function scoreInterpretation(
             kinds: subjectKind ? SUBJECT_KINDS[subjectKind] : INDEX_KINDS,
             limit: PLACE_LIMIT,
             houseNumber: houseNumber?.value,
+            requiredTerm: requiredNumber,
           }),
     });
   }
 
   if (!crossStreet) {
-    return (await findPhrase(subject))
-      .filter(({ terms }) => !requiredNumber || terms.includes(requiredNumber))
-      .flatMap((candidate) => scorePlace(candidate, context));
+    return (await findPhrase(subject)).flatMap((candidate) => scorePlace(candidate, context));
   }
   const [streets, crossStreets] = await Promise.all([findPhrase(subject), findPhrase(crossStreet)]);
   return scoreIntersections(streets, crossStreets, context);

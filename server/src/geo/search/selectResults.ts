@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../coordinates.js';
 import type { ScoredPlace } from './scoring.js';
-import { getTermWeight } from './terms.js';
+import { getTerms, getTermWeight } from './terms.js';
 
 const MAX_RESULT_COUNT = 8;
 /** Results that trail the best one by more than this are noise. */
@@ -14,7 +14,8 @@ const DUPLICATE_RADIUS_METERS: Record<ScoredPlace['kind'], number> = {
   intersection: 200,
   landmark: 250,
 };
-const SAME_CORNER_METERS = 60;
+/** Within this distance, different names can still mean the same corner or landmark. */
+const SAME_SPOT_METERS = 60;
 
 function getProperTerms({ terms }: ScoredPlace): string {
   return terms
@@ -27,10 +28,19 @@ function isOnStreet({ kind }: ScoredPlace): boolean {
   return kind === 'street' || kind === 'address';
 }
 
+function containsName(first: ScoredPlace, second: ScoredPlace): boolean {
+  const [firstTerms, secondTerms] = [getTerms(first.name), getTerms(second.name)];
+  const sharedCount = firstTerms.filter((term) => secondTerms.includes(term)).length;
+  return sharedCount === Math.min(firstTerms.length, secondTerms.length);
+}
+
 function isDuplicate(first: ScoredPlace, second: ScoredPlace): boolean {
   if (first.kind !== second.kind && !(isOnStreet(first) && isOnStreet(second))) return false;
   const distanceMeters = getDistanceMeters(first.location, second.location);
-  if (first.kind === 'intersection' && distanceMeters <= SAME_CORNER_METERS) return true;
+  if (distanceMeters <= SAME_SPOT_METERS) {
+    if (first.kind === 'intersection') return true;
+    if (first.kind === 'landmark' && containsName(first, second)) return true;
+  }
   return (
     distanceMeters <= DUPLICATE_RADIUS_METERS[first.kind] &&
     (first.name === second.name || getProperTerms(first) === getProperTerms(second))

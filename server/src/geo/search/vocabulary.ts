@@ -21,6 +21,8 @@ export interface Token {
   similarities: Map<string, number>;
   /** Higher for words that identify a place better. */
   weight: number;
+  /** False for words such as "calle" and "doctor", also when misspelled or unfinished. */
+  isProper: boolean;
   /** How many places have any of the terms in `similarities`. */
   placeCount: number;
 }
@@ -153,7 +155,18 @@ function createToken(words: string[], index: number, placeCounts: Map<string, nu
     placeCount === 0
       ? UNKNOWN_WORD_RARITY
       : Math.log(Math.E + COMMON_PLACE_COUNT / (10 + (placeCounts.get(term) ?? placeCount)));
-  return { term, similarities, placeCount, weight: rarity * getTermWeight(term) };
+  // A final word may be a name that is still being typed, so only an inner word is taken as generic.
+  const dominantTerm = [...similarities.keys()].find(
+    (similar) => (placeCounts.get(similar) ?? 0) > placeCount / 2,
+  );
+  const termWeight = getTermWeight(isKnown || isLast ? term : (dominantTerm ?? term));
+  return {
+    term,
+    similarities,
+    placeCount,
+    weight: rarity * termWeight,
+    isProper: termWeight === 1,
+  };
 }
 
 /** Looks `words` up in the index, allowing for typos, unfinished words and misplaced spaces. */

@@ -65,6 +65,7 @@ function createTestCity() {
   city.addNode([2020, 600], { amenity: 'cafe', name: 'Café Luna' });
   city.addNode([7300, 820], { amenity: 'bank', name: 'Banco Azul', 'addr:postcode': '04460' });
   city.addNode([200, -200], { railway: 'station', station: 'subway', name: 'Mezquitán' });
+  city.addNode([210, -200], { public_transport: 'stop_position', name: 'Mezquitán' });
   city.addNode([5000, 100], { highway: 'traffic_signals', name: 'Semáforo Escolar' });
   city.addNode([5500, 500], { tourism: 'museum', name: 'Museo de las Artes', short_name: 'MUSA' });
   addWay('5450,450 5550,450 5550,550 5450,550 5450,450', {
