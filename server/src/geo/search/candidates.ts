@@ -7,8 +7,8 @@ import type { Token } from './vocabulary.js';
 
 /** How many places one lookup may rank. It keeps common words from slowing a large index. */
 const MAX_SCANNED_PLACE_COUNT = 3000;
-/** When even the rarest word is common, only this many matches nearest to the focus are ranked. */
-const NEAREST_PLACE_COUNT = 600;
+/** A lone common word is sought this many degrees around the focus, divided by its place count. */
+const COMMON_WORD_RANGE_DEGREES = 800;
 const MIN_NAME_SCORE = 0.3;
 
 export const AREA_KINDS = ['colonia', 'district', 'postcode'] as const;
@@ -65,9 +65,9 @@ const HOUSES_SQL = `(
 
 /**
  * A place needs only one of the rare words, so that a wrong or extra word does not hide it. Words
- * that are too common to scan must occur together.
+ * that are too common to scan must occur together, or near the focus when there is only one.
  */
-function createFilter(tokens: Token[]): { sql: string; isSelective: boolean } {
+function createFilter({ tokens, focus }: CandidateRequest): string {
   const known = tokens
     .map((token, index) => ({ ...token, sql: `terms && $terms${index}::text[]` }))
     .filter((token) => token.placeCount > 0)
@@ -80,9 +80,16 @@ function createFilter(tokens: Token[]): { sql: string; isSelective: boolean } {
   );
   const common = anchors.slice(rare.length);
   const conditions = rare.map((token) => token.sql);
-  if (rare.length === 0 || common.length > 1)
-    conditions.push(common.map((token) => token.sql).join(' AND '));
-  return { sql: conditions.join(' OR '), isSelective: rare.length > 0 || common.length > 1 };
+  if (common.length > 1) conditions.push(common.map((token) => token.sql).join(' AND '));
+  const [loneToken] = common;
+  if (conditions.length > 0 || !loneToken) return conditions.join(' OR ');
+  if (focus.length === 0) return loneToken.sql;
+
+  const rangeDegrees = COMMON_WORD_RANGE_DEGREES / loneToken.placeCount;
+  const ranges = focus.map(
+    (_, index) => `bounds && box(circle(center($focus${index}::box), ${rangeDegrees}))`,
+  );
+  return `${loneToken.sql} AND (${ranges.join(' OR ')})`;
 }
 
 /** A cheap approximation of the final score, to choose the places that are worth loading. */
@@ -125,23 +132,22 @@ export async function findCandidates(
   request: CandidateRequest,
 ): Promise<Candidate[]> {
   const { tokens, kinds, focus, limit, houseNumber, requiredTerm } = request;
-  const filter = createFilter(tokens);
-  if (!filter.sql) return [];
-  const scanLimit =
-    filter.isSelective || focus.length === 0
-      ? `LIMIT ${2 * MAX_SCANNED_PLACE_COUNT}`
-      : `ORDER BY bounds <-> center($focus0::box) LIMIT ${NEAREST_PLACE_COUNT}`;
+  const filter = createFilter(request);
+  if (!filter) return [];
+  // MATERIALIZED hides the LIMIT from the planner, which would otherwise gamble on a table scan.
   const rows = await database.query<CandidateRow>(
-    `SELECT id, kind, name, array_to_string(terms, ' ') AS terms, importance, polylines,
+    `WITH matches AS MATERIALIZED (
+       SELECT * FROM places WHERE kind = ANY($kinds) AND (${filter})
+       ${requiredTerm ? 'AND terms @> ARRAY[$requiredTerm::text]' : ''}
+     )
+     SELECT id, kind, name, array_to_string(terms, ' ') AS terms, importance, polylines,
             radius_meters AS "radiusMeters", location[1] AS lat, location[0] AS lng,
             (bounds[1])[0] AS west, (bounds[1])[1] AS south,
             (bounds[0])[0] AS east, (bounds[0])[1] AS north,
             ${typeof houseNumber === 'number' ? HOUSES_SQL : 'NULL'} AS houses
      FROM (
-       SELECT * FROM (
-         SELECT * FROM places WHERE kind = ANY($kinds) AND (${filter.sql})
-         ${requiredTerm ? 'AND terms @> ARRAY[$requiredTerm::text]' : ''} ${scanLimit}
-       ) scanned ORDER BY ${createRankExpression(request)} DESC, id LIMIT $limit
+       SELECT * FROM (SELECT * FROM matches LIMIT ${2 * MAX_SCANNED_PLACE_COUNT}) scanned
+       ORDER BY ${createRankExpression(request)} DESC, id LIMIT $limit
      ) ranked`,
     {
       kinds,
