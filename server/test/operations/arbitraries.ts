@@ -41,7 +41,12 @@ function createStringArbitrary(schema, ids) {
     fc.constantFrom(...AWKWARD_TEXTS),
     fc.string({ unit: 'binary', minLength, maxLength: Math.max(minLength, maxLength) }),
   );
-  return pattern === '^\\d+$' ? fc.oneof(fc.constant('1'.repeat(minLength)), texts) : texts;
+  if (!pattern) return texts;
+  return fc.oneof(
+    fc.constant('1'.repeat(minLength)),
+    fc.stringMatching(new RegExp(pattern)),
+    texts,
+  );
 }
 
 function createNumberArbitrary(schema, name) {
