@@ -62,6 +62,17 @@ test("keeps the trip in the other party's history, without the person", async ()
   assert.deepEqual([fare.totalMxn, counterpart.firstName], [136, null]);
 });
 
+test("lets an agent open a report and the person's page after the driver's deletion", async () => {
+  const { passenger, driver, tripId } = await createCompletedRide(server);
+  const report = await expectSuccess(passenger.post(`/trips/${tripId}/safety-alert`));
+  const agent = await signInAs(server, { role: 'agent' });
+
+  await expectSuccess(driver.delete('/me'));
+
+  await expectSuccess(agent.get(`/support/reports/${report.id}`));
+  await expectSuccess(agent.get(`/support/people/${driver.id}`));
+});
+
 test('ends the sessions on every phone', async () => {
   const passenger = await createPassenger(server);
   const otherPhone = await signInWithCode(server, passenger.phone);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CircleCheck, Flag, Phone, Siren, WifiOff } from 'lucide-react-native';
+import { CircleCheck, Phone, Siren, WifiOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertSupport } from '../../api/reports';
@@ -74,9 +74,9 @@ export function SafetySheet({ trip, onClose }: { trip: Trip; onClose(): void }):
       <EmergencyDetails trip={trip} />
       <RowGroup>
         <AlertSupportRow tripId={trip.id} />
-        <ListRow icon={Flag} title={t('safety.report.title')} onPress={openReportForm} />
       </RowGroup>
       <ShareOptions trip={trip} />
+      <Button label={t('safety.report.title')} variant="link" onPress={openReportForm} />
     </BottomSheet>
   );
 }
