@@ -135,6 +135,7 @@ function findSpike(trace: TracePoint[]): OutlierRun | undefined {
     for (let length = 1; length <= MAX_SPIKE_POINT_COUNT; length++) {
       const to = trace[startIndex + length];
       if (!to || isGap(from, to)) return;
+      if (isTooFast(from, to)) continue;
       const score = scoreSpike(from, trace.slice(startIndex, startIndex + length), to);
       if (score > (spike?.score ?? 1)) spike = { startIndex, length, score };
     }

@@ -34,7 +34,7 @@ header {
   gap: 6px;
   min-height: 44px;
   padding: 0 16px;
-  border: 0;
+  border: 1px solid var(--color-border);
   border-radius: 999px;
   background: var(--color-surface);
   color: inherit;

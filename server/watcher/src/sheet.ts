@@ -21,7 +21,7 @@ function describeEnding({ status, endedAt }: SharedTrip, language: Language): st
   const messages = MESSAGES[language];
   if (status === 'no_driver') return messages.noDriver;
   if (status !== 'completed' || !endedAt) return messages.cancelled;
-  const timeFormat = { hour: 'numeric', minute: '2-digit' } as const;
+  const timeFormat = { hour: 'numeric', minute: '2-digit', hour12: true } as const;
   return messages.completedAt(new Date(endedAt).toLocaleTimeString(language, timeFormat));
 }
 

@@ -31,7 +31,10 @@ export function createTripMap(): TripMap {
   function drawMarker(id: string, location: Coordinates | null | undefined, heading = 0): void {
     setVisible(id, Boolean(location));
     const { x, y } = location ? camera.project(location) : { x: 0, y: 0 };
-    getElement(id).setAttribute('transform', `translate(${x} ${y}) rotate(${heading})`);
+    getElement(id).setAttribute(
+      'transform',
+      `translate(${x.toFixed(1)} ${y.toFixed(1)}) rotate(${heading})`,
+    );
   }
 
   function drawPosition(): void {
