@@ -10,7 +10,7 @@ import { getPhraseWeight } from './matchName.js';
 import { parseQuery, type Interpretation, type Locality } from './parseQuery.js';
 import { scorePlace } from './scorePlace.js';
 import type { ScoredPlace } from './scoring.js';
-import { selectResults } from './selectResults.js';
+import { isSameStretch, selectResults } from './selectResults.js';
 import { startsWithRoadType } from './terms.js';
 import { createTokens, type Token } from './vocabulary.js';
 
@@ -136,7 +136,7 @@ async function scoreInterpretation(
   return scoreIntersections(streets, crossStreets, context);
 }
 
-/** Adds colonias and distances. Results that would then read the same are listed once. */
+/** Adds colonias and distances. Stretches of a street that then read the same are listed once. */
 async function describeResults(
   { database, origin }: Search,
   results: ScoredPlace[],
@@ -156,8 +156,7 @@ async function describeResults(
     }))
     .filter(
       (place, index, places) =>
-        (place.kind !== 'street' && place.kind !== 'address') ||
-        index === places.findIndex(({ name, area }) => name === place.name && area === place.area),
+        !places.slice(0, index).some((other) => isSameStretch(other, place)),
     );
 }
 

@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '../coordinates.js';
+import type { Place } from '../geocoder.js';
 import type { ScoredPlace } from './scoring.js';
 import { getTerms, getTermWeight } from './terms.js';
 
@@ -16,6 +17,8 @@ const DUPLICATE_RADIUS_METERS: Record<ScoredPlace['kind'], number> = {
 };
 /** Within this distance, different names can still mean the same corner or landmark. */
 const SAME_SPOT_METERS = 60;
+/** Farther apart than this, two colonias of one name are in different towns. */
+const SAME_COLONIA_METERS = 3000;
 
 function getProperTerms({ terms }: ScoredPlace): string {
   return terms
@@ -24,7 +27,7 @@ function getProperTerms({ terms }: ScoredPlace): string {
     .join(' ');
 }
 
-function isOnStreet({ kind }: ScoredPlace): boolean {
+function isOnStreet({ kind }: Pick<Place, 'kind'>): boolean {
   return kind === 'street' || kind === 'address';
 }
 
@@ -44,6 +47,16 @@ function isDuplicate(first: ScoredPlace, second: ScoredPlace): boolean {
   return (
     distanceMeters <= DUPLICATE_RADIUS_METERS[first.kind] &&
     (first.name === second.name || getProperTerms(first) === getProperTerms(second))
+  );
+}
+
+/** True for two positions on a street that have the same label and colonia. */
+export function isSameStretch(first: Place, second: Place): boolean {
+  return (
+    isOnStreet(first) &&
+    first.name === second.name &&
+    first.area === second.area &&
+    getDistanceMeters(first.location, second.location) <= SAME_COLONIA_METERS
   );
 }
 
