@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeGender, type Person } from '../../api/support';
-import type { Gender } from '../../api/types';
+import { GENDERS } from '../../utils/genders';
 import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ChoiceChips } from '../ui/Choices';
 import { Text } from '../ui/Text';
 import { submitAction } from './queries';
-
-export const GENDERS: Gender[] = ['woman', 'man', 'other', 'undisclosed'];
 
 export function GenderSheet({
   person,

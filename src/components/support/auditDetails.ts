@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import type { AuditEntry } from '../../api/support';
 import { formatShortDate } from '../../utils/dates';
 import { formatPesos } from '../../utils/format';
-import { GENDERS } from './GenderSheet';
+import { GENDERS } from '../../utils/genders';
 import { SETTING_NAMES, formatSetting } from './settingFields';
 
 type Details = AuditEntry['details'];

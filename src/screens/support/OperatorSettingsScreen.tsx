@@ -1,5 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateOperatorSettings } from '../../api/support';
@@ -12,16 +11,13 @@ import {
   type SettingTexts,
 } from '../../components/support/settingFields';
 import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 
-export function OperatorSettingsScreen({
-  route,
-  navigation,
-}: ScreenProps<'SupportSettings'>): ReactElement {
+export function OperatorSettingsScreen({ route }: ScreenProps<'SupportSettings'>): ReactElement {
   const { t } = useTranslation();
   const { section } = route.params;
   const query = useOperatorSettings();
@@ -29,14 +25,7 @@ export function OperatorSettingsScreen({
     values: query.data && toSettingTexts(query.data),
     resetOptions: { keepDirtyValues: true },
   });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-
-  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   const saveSettings = handleSubmit(async (texts) => {
     await submitAction(
@@ -61,16 +50,14 @@ export function OperatorSettingsScreen({
           ))
         }
       </QueryContent>
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('support.discardQuestion')}
-          message={t('support.settings.discardMessage')}
-          confirmLabel={t('support.discard')}
-          dismissLabel={t('support.keepEditing')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard
+        isDirty={formState.isDirty}
+        isSaved={isSaved}
+        title={t('support.discardQuestion')}
+        message={t('support.settings.discardMessage')}
+        confirmLabel={t('support.discard')}
+        dismissLabel={t('support.keepEditing')}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,3 @@
+import type { Gender } from '../api/types';
+
+export const GENDERS: Gender[] = ['woman', 'man', 'other', 'undisclosed'];
