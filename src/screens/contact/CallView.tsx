@@ -1,14 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { ChevronDown, Lock } from 'lucide-react-native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallStatus } from '../../components/contact/CallStatus';
 import { Avatar } from '../../components/ui/Avatar';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { useFullScreenOverlay } from '../../hooks/useFullScreenOverlay';
 import { dismissCall } from '../../store/call/callActions';
 import { updateCall, type Call } from '../../store/call/callState';
 import { SPACING, useColors } from '../../themes/theme';
@@ -52,16 +53,7 @@ export function CallView({ call, name }: { call: Call; name: string }): ReactEle
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const hasEnded = call.phase === 'ended';
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (hasEnded) dismissCall();
-      else minimizeCall();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [hasEnded]);
+  useFullScreenOverlay(hasEnded ? dismissCall : minimizeCall);
 
   return (
     <View

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
 import { acceptOffer, declineOffer } from '../../api/driving';
 import type { Offer } from '../../api/types';
@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFullScreenOverlay } from '../../hooks/useFullScreenOverlay';
 import { INPUT_DELAY_MS, useHasElapsed } from '../../hooks/useHasElapsed';
 import { useServices } from '../../services/AppServices';
 import { closeOffer } from '../../store/offer';
@@ -45,7 +46,7 @@ function OfferView({ offer }: { offer: Offer }): ReactElement {
     offsetCoordinates(center, meters, meters),
   );
   useAnnouncement(`${t('driver.offer.title')}: ${formatPesos(offer.fareEstimateMxn)}`);
-  useEffect(() => Keyboard.dismiss(), []);
+  useFullScreenOverlay();
 
   async function acceptTrip(): Promise<void> {
     try {
