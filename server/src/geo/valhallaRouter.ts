@@ -69,6 +69,14 @@ export function createValhallaRouter({
     return loaded.actor;
   }
 
+  /** Starts `call` on the loaded tiles while their version is checked, and repeats it if they are stale. */
+  async function callActor<Result>(call: (actor: Actor) => Promise<Result>): Promise<Result> {
+    const loadedActor = loaded?.actor;
+    const earlyResult = loadedActor && call(loadedActor);
+    const [currentActor] = await Promise.all([getActor(), earlyResult?.catch(() => undefined)]);
+    return earlyResult && currentActor === loadedActor ? earlyResult : call(currentActor);
+  }
+
   return {
     findRoute(origin, destination, purpose = 'navigation') {
       const query = {
@@ -80,9 +88,8 @@ export function createValhallaRouter({
         directions_type: 'none',
       };
       return enqueueCall(purpose, async () => {
-        const actor = await getActor();
         const [response, travelTimeFactor] = await Promise.all([
-          actor.route(query).catch(throwRoutingError),
+          callActor((actor) => actor.route(query).catch(throwRoutingError)),
           getTravelTimeFactor(database, clock.now(), timeZone),
         ]);
         const { summary, legs } = (response as RouteResponse).trip;
@@ -107,8 +114,7 @@ export function createValhallaRouter({
         filters: { attributes: ['shape'], action: 'include' },
       };
       return enqueueCall('metering', async () => {
-        const actor = await getActor();
-        const response = await actor.traceAttributes(query).catch(() => null);
+        const response = await callActor((actor) => actor.traceAttributes(query).catch(() => null));
         return response && decodePolyline(response.shape, SHAPE_PRECISION);
       });
     },

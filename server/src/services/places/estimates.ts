@@ -34,7 +34,7 @@ export async function createEstimate(
     getOperatorSettings(context),
   ]);
   assertStopsAreSeparate(route);
-  return context.database.Estimate.create({
+  const estimate = context.database.Estimate.build({
     passengerId,
     pickup: route.origin,
     pickupAddress: pickup.address,
@@ -48,6 +48,7 @@ export async function createEstimate(
     fareMxn: calculateFare(tariff, route.distanceMeters, route.durationSeconds).totalMxn,
     expiresAt: addSeconds(context.clock.now(), ESTIMATE_LIFETIME_SECONDS),
   });
+  return estimate.save({ returning: false, validate: false });
 }
 
 export async function getValidEstimate(
