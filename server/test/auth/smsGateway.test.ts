@@ -70,3 +70,14 @@ test('allows an immediate retry after a failed delivery', async () => {
 
   await expectSuccess(requestCode());
 });
+
+test('counts a failed delivery toward the request limit once its code has been guessed at', async (t) => {
+  t.mock.method(server.context.smsSender, 'sendSms', async (phone, message) => {
+    const code = message.startsWith('000000') ? '000001' : '000000';
+    await createClient(server).post('/auth/verify', { phone, code });
+    throw new Error('Delivery timed out');
+  });
+  await expectRefusal(requestCode(), 503, 'sms_unavailable');
+
+  await expectRefusal(requestCode(), 429, 'rate_limited');
+});

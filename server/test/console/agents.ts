@@ -35,6 +35,10 @@ export function suspendPerson(agent, person, reason = 'Conducta agresiva') {
   return agent.post(`/support/people/${person.id}/suspend`, { reason });
 }
 
+export function changeGender(agent, person, gender) {
+  return expectSuccess(agent.put(`/support/people/${person.id}/gender`, { gender }));
+}
+
 export function waitForChange(socket, resource) {
   return socket.waitForEvent('resource.changed', (event) => event.resource === resource);
 }

@@ -129,6 +129,18 @@ for (const [status, createRide] of Object.entries({
   });
 }
 
+test('a start uploaded after an agent cancelled the trip opens a report', async () => {
+  const [agent, ride] = await Promise.all([createAgent(server), createArrivedRide(server)]);
+  await expectSuccess(closeTrip(agent, ride.tripId));
+
+  await expectRefusal(ride.postTransition('in_progress'), 409, 'illegal_transition');
+
+  assert.deepEqual(
+    (await listItems(agent, '/support/reports?status=open')).map(({ source }) => source),
+    ['started_after_cancellation'],
+  );
+});
+
 test('closing a search cancels it', async () => {
   const { id } = await requestTrip(await createPassenger(server));
 

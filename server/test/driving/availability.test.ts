@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
+import { setDriverOnline } from '../../src/services/drivers/availability.js';
+import { createAgent, suspendPerson } from '../console/agents.js';
 import { expectRefusal, expectSuccess, signInAs } from '../support/clients.js';
 import {
   createOnlineDriver,
@@ -26,6 +28,13 @@ test('the eligibility check leaves an eligible driver offline', async () => {
   await expectSuccess(driver.get('/driver/eligibility'));
 
   assert.equal((await expectSuccess(driver.get('/me'))).driver.online, false);
+});
+
+test('setDriverOnline rejects a driver who was suspended after authentication', async () => {
+  const driver = await signInAs(server, { role: 'driver' });
+  await expectSuccess(suspendPerson(await createAgent(server), driver));
+
+  await assert.rejects(setDriverOnline(server.context, driver.id), { code: 'account_suspended' });
 });
 
 test('hands each offer to the push sender once', async () => {

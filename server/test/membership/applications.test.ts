@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { drawSampleDocument } from '../../dev/sampleDocuments.js';
 import { DOCUMENT_KINDS } from '../../src/database/models/Image.js';
+import { submitApplication } from '../../src/services/drivers/applications.js';
 import { normalizePlate } from '../../src/services/drivers/identifiers.js';
 import { expectRefusal, expectSuccess, signInAs } from '../support/clients.js';
 import { createAcceptedRide, createOnlineDriver } from '../support/rides.js';
@@ -18,7 +19,7 @@ const DETAILS = {
 };
 
 const getApplication = (driver) => expectSuccess(driver.get('/driver/application'));
-const submit = (driver, details = {}) =>
+const putApplication = (driver, details = {}) =>
   driver.put('/driver/application', { ...DETAILS, ...details });
 
 async function uploadDocument(driver, kind, content?) {
@@ -33,9 +34,10 @@ async function createApplicant(kinds: readonly string[] = DOCUMENT_KINDS) {
   return driver;
 }
 
-async function resubmit(driver, changes = {}) {
+async function resubmitApplication(driver, changes = {}) {
   const { submission } = await getApplication(driver);
-  return (await expectSuccess(submit(driver, { ...submission.details, ...changes }))).driver;
+  return (await expectSuccess(putApplication(driver, { ...submission.details, ...changes })))
+    .driver;
 }
 
 for (const [typedPlate, expectedPlate] of [
@@ -53,20 +55,20 @@ for (const [typedPlate, expectedPlate] of [
 
 for (const plate of ['AB12', 'ABC123456', 'PLACAS', 'ABC#123']) {
   test(`refuses the plate "${plate}"`, async () => {
-    await expectRefusal(submit(await createApplicant([]), { plate }), 400, 'invalid_plate');
+    await expectRefusal(putApplication(await createApplicant([]), { plate }), 400, 'invalid_plate');
   });
 }
 
 test('refuses a licenceNo without digits', async () => {
   const driver = await createApplicant([]);
-  await expectRefusal(submit(driver, { licenceNo: 'no tengo' }), 400, 'invalid_licence_no');
+  await expectRefusal(putApplication(driver, { licenceNo: 'no tengo' }), 400, 'invalid_licence_no');
 });
 
 test('submits normalized details with the four documents', async () => {
   const driver = await createApplicant();
 
   await expectSuccess(
-    submit(driver, { make: ' Nissan ', plate: 'a01 aaa', licenceNo: 'n 1234-5678' }),
+    putApplication(driver, { make: ' Nissan ', plate: 'a01 aaa', licenceNo: 'n 1234-5678' }),
   );
 
   const { submission, documents, draftDocuments } = await getApplication(driver);
@@ -82,7 +84,7 @@ test('submits normalized details with the four documents', async () => {
 test('refuses a submission that lacks a document, and names it', async () => {
   const driver = await createApplicant(['licence', 'ine', 'registration']);
 
-  const { details } = await expectRefusal(submit(driver), 422, 'document_missing');
+  const { details } = await expectRefusal(putApplication(driver), 422, 'document_missing');
 
   assert.deepEqual(details, { kind: 'insurance' });
 });
@@ -96,7 +98,7 @@ test("refuses another driver's plate however it is typed, and keeps the uploads"
   await signInAs(server, { role: 'driver', vehicle: { plate: 'ABC-123-A' } });
   const driver = await createApplicant();
 
-  await expectRefusal(submit(driver, { plate: 'abc 123a' }), 409, 'plate_taken');
+  await expectRefusal(putApplication(driver, { plate: 'abc 123a' }), 409, 'plate_taken');
 
   assert.equal((await getApplication(driver)).draftDocuments.length, 4);
 });
@@ -104,7 +106,7 @@ test("refuses another driver's plate however it is typed, and keeps the uploads"
 test('accepts one of two drivers who submit the same plate at once', async () => {
   const drivers = [await createApplicant(), await createApplicant()];
 
-  const responses = await Promise.all(drivers.map((driver) => submit(driver)));
+  const responses = await Promise.all(drivers.map((driver) => putApplication(driver)));
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
 });
@@ -112,7 +114,7 @@ test('accepts one of two drivers who submit the same plate at once', async () =>
 test('accepts a first submission that is sent twice at once', async () => {
   const driver = await createApplicant();
 
-  const responses = await Promise.all([submit(driver), submit(driver)]);
+  const responses = await Promise.all([putApplication(driver), putApplication(driver)]);
 
   assert.deepEqual(
     responses.map(({ status }) => status),
@@ -127,9 +129,18 @@ test('accepts the plate of a deleted account', async () => {
   });
   await expectSuccess(formerDriver.delete('/me'));
 
-  const { driver } = await expectSuccess(submit(await createApplicant()));
+  const { driver } = await expectSuccess(putApplication(await createApplicant()));
 
   assert.equal(driver.vehicle.plate, DETAILS.plate);
+});
+
+test('submitApplication rejects an account that was deleted after authentication', async () => {
+  const driver = await createApplicant();
+  await expectSuccess(driver.delete('/me'));
+
+  await assert.rejects(submitApplication(server.context, driver.id, DETAILS), {
+    code: 'unauthenticated',
+  });
 });
 
 test('serves a document to its owner and to agents, and to nobody else', async () => {
@@ -156,7 +167,7 @@ test('resubmitting a rejected application clears the reason', async () => {
     { where: {} },
   );
 
-  const { applicationStatus, rejectReason } = await resubmit(driver);
+  const { applicationStatus, rejectReason } = await resubmitApplication(driver);
 
   assert.deepEqual([applicationStatus, rejectReason], ['submitted', null]);
 });
@@ -164,14 +175,14 @@ test('resubmitting a rejected application clears the reason', async () => {
 test('a change of vehicle sends an approved driver offline and back to review', async () => {
   const driver = await createOnlineDriver(server, { hasDocuments: true });
 
-  const { applicationStatus, online } = await resubmit(driver, { color: 'Rojo' });
+  const { applicationStatus, online } = await resubmitApplication(driver, { color: 'Rojo' });
 
   assert.deepEqual([applicationStatus, online], ['submitted', false]);
 });
 
 test('resubmitting without changes keeps the approval', async () => {
   const driver = await signInAs(server, { role: 'driver', hasDocuments: true });
-  assert.equal((await resubmit(driver)).applicationStatus, 'approved');
+  assert.equal((await resubmitApplication(driver)).applicationStatus, 'approved');
 });
 
 test('an upload leaves the approved application as it was', async () => {
@@ -187,7 +198,7 @@ test('submitting a new document replaces the approved one and reopens the review
   const driver = await signInAs(server, { role: 'driver', hasDocuments: true });
   const { draftDocuments } = await expectSuccess(uploadDocument(driver, 'licence'));
 
-  await resubmit(driver);
+  await resubmitApplication(driver);
 
   const { submission, documents } = await getApplication(driver);
   assert.deepEqual([submission.status, documents[0]], ['submitted', draftDocuments[0]]);

@@ -11,13 +11,10 @@ import {
   ReasonSchema,
 } from '../../schemas/support/people.js';
 import { listAuditEntries } from '../../services/support/auditLog.js';
+import { changeGender } from '../../services/support/genderChange.js';
 import { getPerson } from '../../services/support/people.js';
 import { searchPeople } from '../../services/support/peopleSearch.js';
-import {
-  changeGender,
-  reinstatePerson,
-  suspendPerson,
-} from '../../services/support/personActions.js';
+import { reinstatePerson, suspendPerson } from '../../services/support/suspension.js';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../definitions.js';
 
 export const supportPeopleRoutes = createRouter();

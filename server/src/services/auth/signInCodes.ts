@@ -78,7 +78,8 @@ export async function sendSignInCode(context: Context, requester: Requester): Pr
       `${code} es tu clave de Parejo. Vence en 10 minutos. No la compartas.`,
     );
   } catch (error) {
-    await storedCode.destroy();
+    // Deleting a code that has attempts would lift the request limits that bound guessing.
+    await database.SignInCode.destroy({ where: { id: storedCode.id, attemptCount: 0 } });
     // An SMTP error's message quotes the recipient's number, so only its code is logged.
     logger.error(
       { smtpCode: error instanceof Error && 'code' in error ? error.code : null },

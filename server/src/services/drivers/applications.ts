@@ -2,13 +2,13 @@ import { UniqueConstraintError } from 'sequelize';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import { ConflictError } from '../../errors/AppError.js';
-import { ALL_AGENTS } from '../../realtime/eventBus.js';
-import { publishChange } from '../../realtime/invalidation.js';
 import type { ApplicationDetails, ApplicationView } from '../../schemas/applications.js';
 import { serializeVehicle } from '../accounts/account.js';
+import { lockUser } from '../accounts/guards.js';
 import { setDriverOffline } from './availability.js';
 import { listDocuments, submitDraftDocuments } from './documents.js';
 import { normalizeLicenceNo, normalizePlate } from './identifiers.js';
+import { publishApplicationChange } from './review.js';
 
 export async function getApplication(context: Context, driverId: string): Promise<ApplicationView> {
   const profile = await context.database.DriverProfile.findByPk(driverId);
@@ -38,7 +38,8 @@ async function saveApplication(
     plate: normalizePlate(details.plate),
     licenceNo: normalizeLicenceNo(details.licenceNo),
   };
-  // Its lock also serializes first submissions, which have no profile row to lock.
+  // The lock orders a submission against its own retries, an agent's decision and deletion.
+  await lockUser(context, userId, transaction);
   const newDocumentCount = await submitDraftDocuments(context, userId, transaction);
   const profile = await database.DriverProfile.findByPk(userId, { lock: true, transaction });
   const review = {
@@ -55,9 +56,7 @@ async function saveApplication(
   } else {
     await database.DriverProfile.create({ userId, ...fields, ...review }, { transaction });
   }
-  publishChange(context, userId, 'account', transaction);
-  publishChange(context, userId, 'application', transaction);
-  publishChange(context, ALL_AGENTS, 'support', transaction);
+  publishApplicationChange(context, userId, transaction);
 }
 
 /**

@@ -3,6 +3,8 @@ import type { Transaction } from '../../database/database.js';
 import type { OfflineReason } from '../../database/models/DriverProfile.js';
 import { ForbiddenError } from '../../errors/AppError.js';
 import { publishChange } from '../../realtime/invalidation.js';
+import { lockActiveUser } from '../auth/activeUser.js';
+import { isUsableAt } from '../subscriptions/terms.js';
 
 /** Rejects unless the driver is approved and has a usable subscription. */
 export async function assertDriverIsEligible(
@@ -21,7 +23,7 @@ export async function assertDriverIsEligible(
     );
   }
   const subscription = await database.Subscription.findOne({ where: { driverId }, transaction });
-  if (!subscription?.usableUntil || subscription.usableUntil <= clock.now()) {
+  if (!isUsableAt(subscription, clock.now())) {
     throw new ForbiddenError(
       'subscription_inactive',
       `Subscription is not usable; status is ${subscription?.status ?? 'none'}`,
@@ -32,6 +34,7 @@ export async function assertDriverIsEligible(
 export function setDriverOnline(context: Context, driverId: string): Promise<void> {
   const { database } = context;
   return database.runTransaction(async (transaction) => {
+    await lockActiveUser(context, driverId, transaction);
     await assertDriverIsEligible(context, driverId, transaction);
     await database.DriverProfile.update(
       { online: true, offlineReason: null, missedOfferCount: 0 },

@@ -4,6 +4,16 @@ import { ALL_AGENTS } from '../../realtime/eventBus.js';
 import { publishChange } from '../../realtime/invalidation.js';
 import { setDriverOffline } from './availability.js';
 
+export function publishApplicationChange(
+  context: Context,
+  userId: string,
+  transaction: Transaction,
+): void {
+  publishChange(context, userId, 'account', transaction);
+  publishChange(context, userId, 'application', transaction);
+  publishChange(context, ALL_AGENTS, 'support', transaction);
+}
+
 /** Sends an approved driver back to review, after a change to something that passengers rely on. */
 export async function reopenApplicationReview(
   context: Context,
@@ -16,7 +26,5 @@ export async function reopenApplicationReview(
   );
   if (updatedCount === 0) return;
   await setDriverOffline(context, userId, 'under_review', transaction);
-  publishChange(context, userId, 'account', transaction);
-  publishChange(context, userId, 'application', transaction);
-  publishChange(context, ALL_AGENTS, 'support', transaction);
+  publishApplicationChange(context, userId, transaction);
 }

@@ -4,7 +4,7 @@ import type { Transaction } from '../../database/database.js';
 import type { Subscription } from '../../database/models/Subscription.js';
 import { publishChange } from '../../realtime/invalidation.js';
 import { getOperatorSettings } from '../operatorSettings.js';
-import { calculateTerm, getStatusAt, type BillingChange } from './terms.js';
+import { calculateTerm, getStatusAt, isUsableAt, type BillingChange } from './terms.js';
 
 export interface BillingEvent extends BillingChange {
   /** The source's identifier of the event. A driver's second event with the same id is ignored. */
@@ -75,7 +75,7 @@ export async function applyBillingEvent(
     ? await previous.update(values, { transaction })
     : await database.Subscription.create({ driverId, ...values }, { transaction });
 
-  if (term.usableUntil && term.usableUntil > clock.now()) {
+  if (isUsableAt(term, clock.now())) {
     await database.DriverProfile.update(
       { offlineReason: null },
       { where: { userId: driverId, offlineReason: 'subscription_lapsed' }, transaction },

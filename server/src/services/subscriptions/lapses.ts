@@ -3,7 +3,7 @@ import { ACTIVE_TRIP_STATUSES } from '../../database/models/Trip.js';
 import { publishChange } from '../../realtime/invalidation.js';
 import { setDriverOffline } from '../drivers/availability.js';
 import { lockSubscription } from './billing.js';
-import { getStatusAt } from './terms.js';
+import { getStatusAt, isUsableAt } from './terms.js';
 
 /** Stores the status of each subscription that has passed a deadline, and tells its driver. */
 export async function advanceSubscriptionStatuses(context: Context): Promise<void> {
@@ -38,7 +38,7 @@ export async function setLapsedDriversOffline(context: Context): Promise<void> {
     await database.runTransaction(async (transaction) => {
       // A payment may have arrived since the query.
       const subscription = await lockSubscription(context, driverId, transaction);
-      if (subscription?.usableUntil && subscription.usableUntil > clock.now()) return;
+      if (isUsableAt(subscription, clock.now())) return;
       await setDriverOffline(context, driverId, 'subscription_lapsed', transaction);
     });
   }

@@ -93,3 +93,7 @@ export function getStatusAt(term: SubscriptionTerm | null, now: Date): Subscript
   if (term.usableUntil <= now) return 'expired';
   return term.currentPeriodEnd <= now ? 'past_due' : term.status;
 }
+
+export function isUsableAt(term: SubscriptionTerm | null, now: Date): boolean {
+  return term?.usableUntil ? term.usableUntil > now : false;
+}

@@ -6,7 +6,7 @@ import type { ApplicationDecision, PersonSummary } from '../../schemas/support/p
 import { recordAuditEntry } from '../audit.js';
 import { listDocuments } from '../drivers/documents.js';
 import { ROW_LOCK } from '../trips/access.js';
-import { calculateRevision, loadPeoplePage, lockUser } from './people.js';
+import { calculateRevision, loadPeoplePage, lockPerson } from './people.js';
 
 /** Lists the applicants who wait for a decision, oldest application first. */
 export async function listApplications(
@@ -32,9 +32,8 @@ export function decideApplication(
 ): Promise<void> {
   const { database } = context;
   return database.runTransaction(async (transaction) => {
-    // These three locks order the decision against every change to what it covers.
-    await database.acquireLock(`images:${driverId}`, transaction);
-    const user = await lockUser(context, driverId, transaction);
+    // Every change to what the decision covers locks the user first, as this does.
+    const user = await lockPerson(context, driverId, transaction);
     const profile = await database.DriverProfile.findByPk(driverId, {
       lock: ROW_LOCK,
       transaction,

@@ -19,7 +19,7 @@ export async function getUser({ database }: Context, userId: string): Promise<Us
 }
 
 /** Locks the user that an agent is about to change. A deleted account cannot be changed. */
-export async function lockUser(
+export async function lockPerson(
   { database }: Context,
   userId: string,
   transaction: Transaction,

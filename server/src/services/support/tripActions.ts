@@ -10,7 +10,7 @@ import { assertTripIsActive, getTrip } from '../trips/access.js';
 import { calculateCompletion } from '../trips/completion.js';
 import { cancelForPassenger } from '../trips/passengerActions.js';
 import { clampTime } from '../trips/phoneTime.js';
-import { applyTransition, updateTrip } from '../trips/transitions.js';
+import { applyTransition, getLastTransitionTime, updateTrip } from '../trips/transitions.js';
 
 interface TripAction {
   agentId: string;
@@ -62,7 +62,7 @@ async function findTripEnd(
     where: { tripId: trip.id },
     order: [['sequence', 'DESC']],
   });
-  const lastTransitionAt = trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
+  const lastTransitionAt = getLastTransitionTime(trip);
   return {
     endedAt: clampTime(ping?.recordedAt ?? lastTransitionAt, lastTransitionAt, clock.now()),
     location: ping && { lat: ping.lat, lng: ping.lng },

@@ -1,4 +1,3 @@
-import type { InferAttributes } from 'sequelize';
 import { getSecondsBetween } from '../../config/clock.js';
 import { RULES } from '../../config/rules.js';
 import type { Context } from '../../context.js';
@@ -13,7 +12,12 @@ import { calculateCompletion } from './completion.js';
 import { clampTime, correctPhoneTime } from './phoneTime.js';
 import { getLastSequence } from './sequence.js';
 import { verifyStartPin } from './startPin.js';
-import { applyTransition, assertTransitionIsLegal } from './transitions.js';
+import {
+  applyTransition,
+  assertTransitionIsLegal,
+  getLastTransitionTime,
+  type TripChanges,
+} from './transitions.js';
 
 function assertNearPickup(trip: Trip, location: Coordinates): void {
   const distanceMeters = Math.round(getDistanceMeters(location, trip.pickup));
@@ -46,7 +50,7 @@ async function prepareChanges(
   trip: Trip,
   transition: DriverTransition,
   occurredAt: Date,
-): Promise<Partial<InferAttributes<Trip>>> {
+): Promise<TripChanges> {
   switch (transition.status) {
     case 'arrived':
       assertNearPickup(trip, transition.location);
@@ -86,7 +90,7 @@ async function isNewTransition(
   return true;
 }
 
-/** The passenger cancelled while the driver was offline, yet the driver started the trip. */
+/** The passenger or an agent cancelled while the driver was offline, yet the driver started the trip. */
 async function reportStartAfterCancellation(
   context: Context,
   driverId: string,
@@ -118,11 +122,9 @@ async function applyTransitionOnce(
   const trip = await getOwnTrip(context, driverId, tripId);
   if (!(await isNewTransition(context, trip, transition))) return getTrip(context, tripId);
 
-  const previousTransitionAt =
-    trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
   const occurredAt = clampTime(
     correctPhoneTime(transition.occurredAt, transition.sentAt, now),
-    previousTransitionAt,
+    getLastTransitionTime(trip),
     now,
   );
   const changes = await prepareChanges(context, trip, transition, occurredAt);
@@ -158,8 +160,9 @@ export async function applyDriverTransition(
   try {
     return await applyTransitionOnce(context, driverId, tripId, transition);
   } catch (error) {
+    const currentStatus = error instanceof ConflictError ? error.details.currentStatus : null;
     const isCancelled =
-      error instanceof ConflictError && error.details.currentStatus === 'cancelled_passenger';
+      currentStatus === 'cancelled_passenger' || currentStatus === 'cancelled_driver';
     if (isCancelled && transition.status === 'in_progress')
       await reportStartAfterCancellation(context, driverId, tripId);
     throw error;

@@ -3,12 +3,13 @@ import { RULES } from '../../config/rules.js';
 import type { Context } from '../../context.js';
 import type { Estimate } from '../../database/models/Estimate.js';
 import type { Trip } from '../../database/models/Trip.js';
-import { ConflictError, ForbiddenError } from '../../errors/AppError.js';
+import { ConflictError } from '../../errors/AppError.js';
 import type { TripRequest } from '../../schemas/trips.js';
+import { lockActiveUser } from '../auth/activeUser.js';
 import { generateDigits } from '../auth/signInCodes.js';
 import { advanceSearch } from '../dispatch/search.js';
 import { createEstimate, getValidEstimate } from '../places/estimates.js';
-import { findActiveTrip, getOwnTrip, ROW_LOCK } from './access.js';
+import { findActiveTrip, getOwnTrip } from './access.js';
 import { assertMayRequestWomenOnly } from './womenOnly.js';
 
 type TripOptions = Pick<Trip, 'requestKey' | 'womenOnly' | 'pickupNote' | 'banknoteMxn'> & {
@@ -29,18 +30,12 @@ async function createTrip(
 
   return database.runTransaction(async (transaction) => {
     // The lock orders this request against its own retries, suspension, deletion and profile edits.
-    const passenger = await database.User.findByPk(passengerId, {
-      lock: ROW_LOCK,
-      rejectOnEmpty: true,
-      transaction,
-    });
+    const passenger = await lockActiveUser(context, passengerId, transaction);
     const existingTrip = await database.Trip.findOne({
       where: { passengerId, requestKey: options.requestKey },
       transaction,
     });
     if (existingTrip) return existingTrip;
-    if (passenger.status !== 'active')
-      throw new ForbiddenError('account_suspended', `User status is ${passenger.status}`);
     if (options.womenOnly) assertMayRequestWomenOnly(passenger);
     if (await findActiveTrip(context, passengerId, 'passenger', transaction)) {
       throw new ConflictError('active_trip_exists', 'The passenger already has an active trip');

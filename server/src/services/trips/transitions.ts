@@ -7,7 +7,7 @@ import { ConflictError } from '../../errors/AppError.js';
 import { isActiveStatus } from './access.js';
 import { publishTrip } from './publish.js';
 
-type TripChanges = Partial<InferAttributes<Trip>>;
+export type TripChanges = Partial<InferAttributes<Trip>>;
 type TargetStatus = Exclude<TripStatus, 'requested'>;
 
 interface TransitionRule {
@@ -32,6 +32,10 @@ interface Transition {
   occurredAt: Date;
   sequence?: number;
   changes?: TripChanges;
+}
+
+export function getLastTransitionTime(trip: Trip): Date {
+  return trip.endedAt ?? trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
 }
 
 export function assertTransitionIsLegal(trip: Trip, status: TargetStatus): void {

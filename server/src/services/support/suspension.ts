@@ -1,15 +1,13 @@
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import type { Trip } from '../../database/models/Trip.js';
-import type { Gender } from '../../database/models/User.js';
 import { ConflictError } from '../../errors/AppError.js';
 import { publishChange } from '../../realtime/invalidation.js';
 import { recordAuditEntry } from '../audit.js';
 import { setDriverOffline } from '../drivers/availability.js';
-import { reopenApplicationReview } from '../drivers/review.js';
 import { ROW_LOCK } from '../trips/access.js';
 import { cancelForPassenger } from '../trips/passengerActions.js';
-import { lockUser } from './people.js';
+import { lockPerson } from './people.js';
 
 /** Returns the passenger's trip that is still looking for a driver, locked. */
 function lockSearchingTrip(
@@ -32,7 +30,7 @@ export async function suspendPerson(
   reason: string,
 ): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
+    const user = await lockPerson(context, userId, transaction);
     if (user.id === agentId)
       throw new ConflictError('self_suspension_not_allowed', "id is the calling agent's own");
     if (user.status === 'suspended')
@@ -55,7 +53,7 @@ export async function suspendPerson(
 export function reinstatePerson(context: Context, agentId: string, userId: string): Promise<void> {
   const { database } = context;
   return database.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
+    const user = await lockPerson(context, userId, transaction);
     if (user.status === 'active') return;
 
     await user.update({ status: 'active', suspensionReason: null }, { transaction });
@@ -66,50 +64,6 @@ export function reinstatePerson(context: Context, agentId: string, userId: strin
     await recordAuditEntry(
       context,
       { agentId, subjectId: user.id, action: 'user_reinstated', details: {} },
-      transaction,
-    );
-    publishChange(context, user.id, 'account', transaction);
-  });
-}
-
-/** Ends a women-only search and a driver's preference for women passengers. */
-async function revokeWomenOnlyOptions(
-  context: Context,
-  userId: string,
-  transaction: Transaction,
-): Promise<void> {
-  const searchingTrip = await lockSearchingTrip(context, userId, transaction);
-  if (searchingTrip?.womenOnly)
-    await cancelForPassenger(context, searchingTrip, 'agent', transaction);
-  await context.database.DriverProfile.update(
-    { womenPassengersOnly: false },
-    { where: { userId }, transaction },
-  );
-}
-
-/** Changes a person's gender. An approved driver goes back to review. */
-export function changeGender(
-  context: Context,
-  agentId: string,
-  userId: string,
-  gender: Gender,
-): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
-    const user = await lockUser(context, userId, transaction);
-    const previousGender = user.gender;
-    if (gender === previousGender) return;
-
-    await user.update({ gender }, { transaction });
-    if (gender !== 'woman') await revokeWomenOnlyOptions(context, user.id, transaction);
-    await reopenApplicationReview(context, user.id, transaction);
-    await recordAuditEntry(
-      context,
-      {
-        agentId,
-        subjectId: user.id,
-        action: 'gender_changed',
-        details: { previousGender, gender },
-      },
       transaction,
     );
     publishChange(context, user.id, 'account', transaction);
