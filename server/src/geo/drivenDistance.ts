@@ -31,6 +31,18 @@ export interface DrivenDistance {
   method: DistanceMethod;
 }
 
+function isAtDropoff({ dropoff }: Drive, location: Coordinates): boolean {
+  return getDistanceMeters(location, dropoff) <= DROPOFF_RADIUS_METERS;
+}
+
+/** Treats an end position that the car cannot have reached, such as 0,0, as unknown. */
+function removeUnreachableEnd(drive: Drive): Drive {
+  const { endLocation, pickup, startedAt, endedAt } = drive;
+  if (!endLocation || isAtDropoff(drive, endLocation)) return drive;
+  const isReachable = getDistanceMeters(pickup, endLocation) <= getReachMeters(startedAt, endedAt);
+  return isReachable ? drive : { ...drive, endLocation: null };
+}
+
 /** Extends the trace to the trip's start and end where the pings do not reach them. */
 function addEndpoints(drive: Drive): TracePoint[] {
   const { trace, startedAt, endedAt, endLocation } = drive;
@@ -53,7 +65,7 @@ function isPlanTheOnlyEvidence(drive: Drive): boolean {
   const { trace, endLocation, startedAt, endedAt } = drive;
   if (trace.some((point) => point.recordedAt > startedAt)) return false;
   return endLocation
-    ? getDistanceMeters(endLocation, drive.dropoff) <= DROPOFF_RADIUS_METERS
+    ? isAtDropoff(drive, endLocation)
     : drive.plannedDistanceMeters <= getReachMeters(startedAt, endedAt);
 }
 
@@ -71,7 +83,11 @@ function getMainMethod(sections: Section[]): DistanceMethod {
 }
 
 /** Measures the distance that the car drove. It resolves even when every call to `router` rejects. */
-export async function measureDrivenDistance(router: Router, drive: Drive): Promise<DrivenDistance> {
+export async function measureDrivenDistance(
+  router: Router,
+  reportedDrive: Drive,
+): Promise<DrivenDistance> {
+  const drive = removeUnreachableEnd(reportedDrive);
   const { plannedPath, plannedDistanceMeters } = drive;
   if (isPlanTheOnlyEvidence(drive)) {
     return { distanceMeters: plannedDistanceMeters, path: plannedPath, method: 'planned_route' };

@@ -197,6 +197,15 @@ test('uses the planned route when there is no ping', async () => {
   assert.deepEqual([distanceMeters, method], [4900, 'planned_route']);
 });
 
+test('uses the planned route when there is no ping and the end position is 0,0', async () => {
+  const result = await measurePositions(samplePath(), {
+    trace: [],
+    endLocation: { lat: 0, lng: 0 },
+  });
+
+  assert.equal(result.method, 'planned_route');
+});
+
 test('routes to where a trip without pings ended early', async () => {
   const result = await measurePositions(samplePath(), { trace: [], endLocation: PATH[8] });
 

@@ -209,3 +209,14 @@ test("never shows the passenger's position on the driver's link", async () => {
 
   assert.equal((await getWatchedPosition(driverToken)).source, 'driver');
 });
+
+test("discards a passenger's position at 0,0", async () => {
+  const { passenger, tripId, token } = await createSharedRide();
+  server.clock.advance(60);
+
+  await expectSuccess(
+    passenger.put(`/trips/${tripId}/passenger-position`, { location: { lat: 0, lng: 0 } }),
+  );
+
+  assert.equal((await getWatchedPosition(token)).source, 'driver');
+});

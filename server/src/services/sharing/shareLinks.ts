@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import type { ShareLink } from '../../database/models/ShareLink.js';
 import type { Coordinates } from '../../geo/coordinates.js';
 import type { ShareLinkView } from '../../schemas/sharing.js';
+import { parseFix } from '../tracking/fixes.js';
 import { assertTripIsActive, getOwnTrip } from '../trips/access.js';
 
 export const WATCHER_PATH = '/watch';
@@ -64,8 +65,11 @@ export async function recordPassengerPosition(
   location: Coordinates,
 ): Promise<void> {
   assertTripIsActive(await getOwnTrip(context, passengerId, tripId));
+  const now = context.clock.now();
+  const fix = parseFix({ location, recordedAt: now.toISOString() }, now.toISOString(), now);
+  if (!fix) return;
   await context.database.ShareLink.update(
-    { passengerLocation: location, passengerSeenAt: context.clock.now() },
+    { passengerLocation: fix.location, passengerSeenAt: fix.recordedAt },
     { where: { tripId, createdBy: passengerId, expiresAt: null } },
   );
 }
