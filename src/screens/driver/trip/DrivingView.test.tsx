@@ -97,6 +97,17 @@ describe('steps', () => {
     expect(await screen.findByText('Collect in cash')).toBeOnTheScreen();
   });
 
+  test('a confirmed early end sends the location at the confirmation', async () => {
+    const { postTransition } = await renderTrip({ status: 'in_progress' });
+    await pressControl('End trip');
+    const location = offsetCoordinates(PICKUP_LOCATION, 300, 0);
+    useFakeLocationStore.setState({ location });
+
+    await pressControl('End here');
+
+    expect(postTransition.mock.calls).toMatchObject([[{ status: 'completed', location }]]);
+  });
+
   test('the driver arrives, starts and ends offline', async () => {
     await renderTripOffline();
 

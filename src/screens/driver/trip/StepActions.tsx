@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Coordinates, Trip } from '../../../api/types';
+import type { Trip } from '../../../api/types';
 import { Button, type ActionProps } from '../../../components/ui/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { INPUT_DELAY_MS, useHasElapsed } from '../../../hooks/useHasElapsed';
@@ -14,9 +14,7 @@ import { endTrip, findCurrentLocation, markArrived, startTrip } from './steps';
 /** Ending farther than this from the destination is more often a slip than a choice. */
 const EARLY_END_DISTANCE_METERS = 500;
 
-type Sheet =
-  | { name: 'cancel' | 'startPin' }
-  | { name: 'earlyEnd'; location: Coordinates; distanceMeters: number };
+type Sheet = { name: 'cancel' | 'startPin' } | { name: 'earlyEnd'; distanceMeters: number };
 
 /** The actions of one step. Mount it with the trip's status as `key`, so that each step starts inert. */
 export function StepActions({ trip }: { trip: Trip }): ReactElement {
@@ -29,8 +27,7 @@ export function StepActions({ trip }: { trip: Trip }): ReactElement {
   async function endOrConfirm(): Promise<void> {
     const location = await findCurrentLocation(locationService);
     const distanceMeters = location ? getDistanceMeters(location, trip.dropoff.location) : 0;
-    if (location && distanceMeters > EARLY_END_DISTANCE_METERS)
-      setSheet({ name: 'earlyEnd', location, distanceMeters });
+    if (distanceMeters > EARLY_END_DISTANCE_METERS) setSheet({ name: 'earlyEnd', distanceMeters });
     else await endTrip(trip, location);
   }
 
@@ -54,7 +51,6 @@ export function StepActions({ trip }: { trip: Trip }): ReactElement {
         <Button
           label={t('trips.cancelTrip')}
           variant="dangerLink"
-
           requiresConnection
           disabled={!acceptsInput}
           onPress={() => setSheet({ name: 'cancel' })}
@@ -71,7 +67,7 @@ export function StepActions({ trip }: { trip: Trip }): ReactElement {
           message={t('driver.earlyEnd.message', { distance: formatDistance(sheet.distanceMeters) })}
           confirmLabel={t('driver.earlyEnd.confirm')}
           dismissLabel={t('trips.keepTrip')}
-          onConfirm={() => endTrip(trip, sheet.location)}
+          onConfirm={async () => endTrip(trip, await findCurrentLocation(locationService))}
           onClose={closeSheet}
         />
       )}
