@@ -14,6 +14,7 @@ import { LocationDisclosureScreen } from '../screens/driver/LocationDisclosureSc
 import { OfferOverlay } from '../screens/driver/OfferOverlay';
 import { HistoryScreen } from '../screens/trips/HistoryScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
+import { useCallStore } from '../store/call/callState';
 import { useDriverTrip } from '../store/driving';
 import { useOfferStore } from '../store/offer';
 import { useTripStore } from '../store/trip';
@@ -73,14 +74,15 @@ function useVisibleOffer(): Offer | null {
 }
 
 export function DriverNavigator(): ReactElement {
-  const hasTrip = useTripStore((state) => state.trip !== null);
+  const tripId = useTripStore((state) => state.trip?.id);
+  const hasCall = useCallStore((state) => state.call !== null);
   const isTracking = useDriverTracking();
   const offer = useVisibleOffer();
   return (
     <>
       <View className="flex-1" importantForAccessibility={offer ? 'no-hide-descendants' : 'auto'}>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {hasTrip ? (
+          {tripId ? (
             <Stack.Screen name="Trip" component={DriverTripScreen} />
           ) : (
             <>
@@ -91,14 +93,15 @@ export function DriverNavigator(): ReactElement {
               {membershipScreens}
             </>
           )}
-          <Stack.Group navigationKey={hasTrip ? 'trip' : 'idle'}>
+          <Stack.Group navigationKey={tripId ?? 'idle'}>
             {contactScreens}
             {safetyScreens}
           </Stack.Group>
         </Stack.Navigator>
       </View>
       {offer && <OfferOverlay offer={offer} />}
-      {isTracking && <KeepScreenAwake />}
+      {/* The end of a call clears the native keep-awake flag, and the remount sets it again. */}
+      {isTracking && <KeepScreenAwake key={String(hasCall)} />}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { BackHandler } from 'react-native';
 import { synchronizeClock } from '../../store/connection';
 import { applyOffer } from '../../store/offer';
+import { applyTrip } from '../../store/trip';
 import { buildDriverTrip, stubLiveState, stubUploads } from '../../test/driving';
 import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
 import { buildDriver, buildOffer, FARE, getTimestamp } from '../../test/fixtures';
@@ -91,4 +93,29 @@ test('waits until the previous fare is collected', async () => {
   await pressControl('Cash collected');
 
   expect(await screen.findByRole('timer')).toBeOnTheScreen();
+});
+
+test("keeps Android's back button from the covered screen", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderOffer();
+
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  expect(handleBackPress()).toBe(true);
+});
+
+test("closes the previous trip's chat on Accept", async () => {
+  const trip = buildDriverTrip();
+  stubUploads(trip);
+  stubRoute('POST /offers/offer-1/accept', buildDriverTrip({ id: 'trip-2' }));
+  await renderApp({ account: buildDriver({ online: true }), trip });
+  await pressControl('Message');
+  act(() => {
+    applyTrip({ ...trip, version: 2, status: 'cancelled_passenger' });
+    applyOffer(buildOffer());
+  });
+
+  await pressControl('Accept');
+
+  expect(screen.getByText('Orizaba 152')).toBeVisible();
 });
