@@ -22,6 +22,8 @@ export function useFixWatcher(isEnabled: boolean): void {
 
 function useBackgroundTracking(isTracking: boolean, isQueueLoaded: boolean): void {
   const { location } = useServices();
+  // Android starts no updates while location is off, so a change of permission starts them again.
+  const permission = useTrackingPermission();
   useEffect(() => {
     if (!isQueueLoaded) return;
     if (!isTracking) return void location.stopTracking().catch(() => undefined);
@@ -36,7 +38,7 @@ function useBackgroundTracking(isTracking: boolean, isQueueLoaded: boolean): voi
       if (!requiresTracking(useSessionStore.getState().account, getDriverTrip()))
         void location.stopTracking().catch(() => undefined);
     };
-  }, [isQueueLoaded, isTracking, location]);
+  }, [isQueueLoaded, isTracking, location, permission]);
 }
 
 function useQueueReplay(): void {

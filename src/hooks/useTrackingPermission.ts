@@ -4,13 +4,20 @@ import { useServices } from '../services/AppServices';
 import type { LocationService, TrackingPermission } from '../services/LocationService';
 
 const QUERY_KEY = ['trackingPermission'];
+const POLL_INTERVAL_MS = 5000;
 
-export type TrackingProblem = Exclude<TrackingPermission, 'granted' | 'undetermined'>;
+type TrackingProblem = Exclude<TrackingPermission, 'granted' | 'undetermined'>;
 
 /** Undefined until read. It is read again whenever the app resumes, as it does from Settings. */
 export function useTrackingPermission(): TrackingPermission | undefined {
   const { location } = useServices();
-  return useQuery({ queryKey: QUERY_KEY, queryFn: () => location.getTrackingPermission() }).data;
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => location.getTrackingPermission(),
+    // Android's quick settings switch location on and off without pausing the app.
+    refetchInterval: ({ state: { data } }) =>
+      (data === 'granted' || data === 'services_off') && POLL_INTERVAL_MS,
+  }).data;
 }
 
 export function getTrackingProblem(permission?: TrackingPermission): TrackingProblem | null {

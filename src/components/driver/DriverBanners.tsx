@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTrackingProblem, useTrackingPermission } from '../../hooks/useTrackingPermission';
 import { useServices } from '../../services/AppServices';
+import { openLocationSettings } from '../../services/locationSettings';
 import { useIsConnected } from '../../store/connection';
 import { useQueueStore } from '../../store/driving';
 import { clearRejection, useRejectionStore } from '../../store/queue/rejections';
@@ -22,7 +23,7 @@ export function LocationBanner(): ReactElement | null {
     <Banner
       icon={MapPinOff}
       message={t(`driver.location.problems.${problem}`)}
-      action={{ label: t('common.openSettings'), onPress: () => Linking.openSettings() }}
+      action={{ label: t('common.openSettings'), onPress: () => openLocationSettings(problem) }}
     />
   );
 }

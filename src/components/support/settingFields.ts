@@ -20,7 +20,7 @@ export const NUMBER_FIELDS = {
   },
 };
 
-export type NumberSettingName = keyof typeof NUMBER_FIELDS;
+type NumberSettingName = keyof typeof NUMBER_FIELDS;
 export type SettingName = NumberSettingName | 'paymentInstructions';
 export type SettingsSection = 'tariff' | 'plan' | 'travelTime';
 export type SettingTexts = Record<SettingName, string>;

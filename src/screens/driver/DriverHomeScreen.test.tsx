@@ -3,16 +3,20 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import i18next from 'i18next';
-import { useFakeLocationStore } from '../../../dev/FakeLocationService';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { FakeLocationService, useFakeLocationStore } from '../../../dev/FakeLocationService';
 import { FakeNotificationService } from '../../../dev/FakeNotificationService';
+import { useCallStore } from '../../store/call/callState';
 import { setConnected } from '../../store/connection';
 import { useTrackingStore } from '../../store/tracking';
+import { buildDriverTrip, stubUploads } from '../../test/driving';
 import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
 import { buildDriver, getTimestamp, PICKUP_LOCATION } from '../../test/fixtures';
 import { pressControl, renderApp } from '../../test/renderWithProviders';
 
 jest.mock('expo-keep-awake');
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 
 const DISCLOSURE = /collects your location .* even when the app is closed/;
 
@@ -76,6 +80,18 @@ test.each([true, false])(
     expect(useKeepAwake.mock.calls.length > 0).toBe(online);
   },
 );
+
+test('activates keep-awake again after a call', async () => {
+  const activateKeepAwake = jest.fn();
+  useKeepAwake.mockImplementation(() => useEffect(activateKeepAwake, []));
+  await renderApp({ account: buildDriver({ online: true }) });
+  act(() => useCallStore.setState({ call: { phase: 'connected' } }));
+  activateKeepAwake.mockClear();
+
+  act(() => useCallStore.setState({ call: null }));
+
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+});
 
 test('disables the switch without a connection', async () => {
   await renderApp({ account: buildDriver() });
@@ -170,4 +186,35 @@ test('goes offline and explains why when the permission is revoked', async () =>
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
   expect(screen.getByText(/only while it is open/)).toBeOnTheScreen();
+});
+
+describe("with the phone's location off", () => {
+  const getTrackingPermission = jest.fn();
+  const services = { location: { ...FakeLocationService, getTrackingPermission } };
+
+  beforeEach(() => getTrackingPermission.mockResolvedValue('services_off'));
+
+  test("Open Settings leads to Android's location page, or to the app's page on iOS", async () => {
+    await renderApp({ account: buildDriver(), services });
+
+    await pressControl('Open Settings');
+
+    expect([Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls]).toEqual(
+      Platform.OS === 'android'
+        ? [[['android.settings.LOCATION_SOURCE_SETTINGS']], []]
+        : [[], [[]]],
+    );
+  });
+
+  test("a trip's tracking restarts when it is turned on without leaving the app", async () => {
+    const trip = buildDriverTrip();
+    stubUploads(trip);
+    await renderApp({ account: buildDriver({ online: true }), trip, services });
+    await screen.findByText(/location is off/);
+    useFakeLocationStore.setState({ isTracking: false });
+
+    getTrackingPermission.mockResolvedValue('granted');
+
+    await waitFor(() => expect(useFakeLocationStore.getState().isTracking).toBe(true));
+  });
 });

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { MapPin, MapPinOff, Power, Radar, Route } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import {
 } from '../../hooks/useTrackingPermission';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/AppServices';
+import { openLocationSettings } from '../../services/locationSettings';
 import { goOnline } from './goOnline';
 
 const PURPOSES = [
@@ -46,7 +46,10 @@ export function LocationDisclosureScreen({
           {problem ? (
             <>
               <Banner icon={MapPinOff} message={t(`driver.location.problems.${problem}`)} />
-              <Button label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
+              <Button
+                label={t('common.openSettings')}
+                onPress={() => openLocationSettings(problem)}
+              />
             </>
           ) : (
             <Button

@@ -6,7 +6,7 @@ import type { QueueEntry, QueueItem } from './items';
 /** Six hours of pings, about 1.5 MB of the 6 MB that Android gives AsyncStorage. */
 export const MAX_ITEM_COUNT = 5400;
 
-export type QueueStorage = Pick<
+type QueueStorage = Pick<
   AsyncStorageStatic,
   'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;

@@ -6,10 +6,7 @@ import { createSerialExecutor } from '../../utils/serialExecutor';
 import type { ActionItem, DriverTransition, PingItem, QueueItem } from './items';
 import type { SequencedTrip, StoredQueue } from './storedQueue';
 
-export type QueueApi = Pick<
-  typeof drivingApi,
-  'postTripPings' | 'postTransition' | 'recordPayment'
->;
+type QueueApi = Pick<typeof drivingApi, 'postTripPings' | 'postTransition' | 'recordPayment'>;
 
 export interface UploadListener {
   /** The trip after the server applied an action. */
