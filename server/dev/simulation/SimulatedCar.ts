@@ -34,16 +34,16 @@ export class SimulatedCar {
       this.target = target;
     }
     for (
-      let next = this.remainingPath[0];
-      next && distanceMeters > 0;
-      next = this.remainingPath[0]
+      let nextPoint = this.remainingPath[0];
+      nextPoint && distanceMeters > 0;
+      nextPoint = this.remainingPath[0]
     ) {
-      const segmentMeters = getDistanceMeters(this.location, next);
-      if (segmentMeters > 0) this.heading = getHeading(this.location, next);
+      const segmentMeters = getDistanceMeters(this.location, nextPoint);
+      if (segmentMeters > 0) this.heading = getHeading(this.location, nextPoint);
       if (segmentMeters <= distanceMeters) this.remainingPath.shift();
       this.location = interpolateCoordinates(
         this.location,
-        next,
+        nextPoint,
         Math.min(1, distanceMeters / segmentMeters),
       );
       distanceMeters -= segmentMeters;

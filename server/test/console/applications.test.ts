@@ -58,22 +58,30 @@ test("lets an agent download each of an applicant's documents", async () => {
   );
 });
 
-test('approval lets the driver go online and empties the queue', async () => {
+test('approval lets the driver go online', async () => {
   const [agent, applicant] = await Promise.all([createAgent(server), createApplicant()]);
-  const decide = await openApplication(agent, applicant);
+  const postDecision = await openApplication(agent, applicant);
 
-  await expectSuccess(decide({ status: 'approved' }));
+  await expectSuccess(postDecision({ status: 'approved' }));
 
   await expectSuccess(applicant.put('/driver/online', { online: true }));
+});
+
+test('approval removes the application from the queue', async () => {
+  const [agent, applicant] = await Promise.all([createAgent(server), createApplicant()]);
+  const postDecision = await openApplication(agent, applicant);
+
+  await expectSuccess(postDecision({ status: 'approved' }));
+
   assert.deepEqual(await listIds(agent, '/support/applications'), []);
 });
 
 test('acceptance 12: a rejection reaches the driver live, with its reason', async () => {
   const [agent, applicant] = await Promise.all([createAgent(server), createApplicant()]);
   const socket = await openSocket(applicant);
-  const decide = await openApplication(agent, applicant);
+  const postDecision = await openApplication(agent, applicant);
 
-  await expectSuccess(decide({ status: 'rejected', reason: ' La licencia está vencida. ' }));
+  await expectSuccess(postDecision({ status: 'rejected', reason: ' La licencia está vencida. ' }));
 
   await waitForChange(socket, 'account');
   const { applicationStatus, rejectReason } = await getDriverState(applicant);
@@ -81,20 +89,20 @@ test('acceptance 12: a rejection reaches the driver live, with its reason', asyn
 });
 
 test('refuses a rejection with a blank reason', async () => {
-  const decide = await openApplication(await createAgent(server), await createApplicant());
+  const postDecision = await openApplication(await createAgent(server), await createApplicant());
 
-  await expectRefusal(decide({ status: 'rejected', reason: '  ' }), 400, 'invalid_request');
+  await expectRefusal(postDecision({ status: 'rejected', reason: '  ' }), 400, 'invalid_request');
 });
 
 test('applies exactly one of two concurrent decisions', async () => {
   const applicant = await createApplicant();
   const agent = await createAgent(server);
-  const approve = await openApplication(agent, applicant);
-  const reject = await openApplication(await createAgent(server), applicant);
+  const postApproval = await openApplication(agent, applicant);
+  const postRejection = await openApplication(await createAgent(server), applicant);
 
   const responses = await Promise.all([
-    approve({ status: 'approved' }),
-    reject({ status: 'rejected', reason: 'Falta el seguro' }),
+    postApproval({ status: 'approved' }),
+    postRejection({ status: 'rejected', reason: 'Falta el seguro' }),
   ]);
 
   const [winner, loser] = responses.toSorted((first, second) => first.status - second.status);
@@ -110,21 +118,21 @@ test('applies exactly one of two concurrent decisions', async () => {
 
 test('refuses an approval after the driver replaced their photo', async () => {
   const applicant = await createApplicant();
-  const decide = await openApplication(await createAgent(server), applicant);
+  const postDecision = await openApplication(await createAgent(server), applicant);
   await expectSuccess(applicant.put('/me/photo', await createImageForm()));
 
-  await expectRefusal(decide({ status: 'approved' }), 409, 'application_changed');
+  await expectRefusal(postDecision({ status: 'approved' }), 409, 'application_changed');
 });
 
 test('refuses an approval after the plate changed', async () => {
   const applicant = await createApplicant();
-  const decide = await openApplication(await createAgent(server), applicant);
+  const postDecision = await openApplication(await createAgent(server), applicant);
   await server.context.database.DriverProfile.update(
     { plate: 'Z99-ZZZ' },
     { where: { userId: applicant.id } },
   );
 
-  await expectRefusal(decide({ status: 'approved' }), 409, 'application_changed');
+  await expectRefusal(postDecision({ status: 'approved' }), 409, 'application_changed');
 });
 
 test('answers not_found for a driver who has not applied', async () => {

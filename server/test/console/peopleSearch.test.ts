@@ -15,8 +15,9 @@ async function createPeople() {
   });
   await signInAs(server, { role: 'passenger', name: 'María López', phone: '+523387654321' });
   const agent = await createAgent(server, { phone: '+528190909090' });
-  const search = (text) => listIds(agent, `/support/people?search=${encodeURIComponent(text)}`);
-  return { driver, search };
+  const searchPeople = (text) =>
+    listIds(agent, `/support/people?search=${encodeURIComponent(text)}`);
+  return { driver, searchPeople };
 }
 
 for (const text of [
@@ -34,25 +35,25 @@ for (const text of [
   '2bc',
 ]) {
   test(`finds the one match of ${JSON.stringify(text)}`, async () => {
-    const { driver, search } = await createPeople();
+    const { driver, searchPeople } = await createPeople();
 
-    assert.deepEqual(await search(text), [driver.id]);
+    assert.deepEqual(await searchPeople(text), [driver.id]);
   });
 }
 
 for (const text of ['%', '_', '\\', "'; --", '$1', '-', '99999999999999999999']) {
   test(`matches ${JSON.stringify(text)} literally`, async () => {
-    const { search } = await createPeople();
+    const { searchPeople } = await createPeople();
 
-    assert.deepEqual(await search(text), []);
+    assert.deepEqual(await searchPeople(text), []);
   });
 }
 
 test('finds a driver by payment reference', async () => {
-  const { driver, search } = await createPeople();
+  const { driver, searchPeople } = await createPeople();
   const { paymentReference } = await server.context.database.DriverProfile.findByPk(driver.id);
 
-  assert.deepEqual(await search(String(paymentReference)), [driver.id]);
+  assert.deepEqual(await searchPeople(String(paymentReference)), [driver.id]);
 });
 
 test('lists everyone, newest first and across pages, without a search', async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_MESSAGES_PER_SENDER } from '../../src/services/chat/messages.js';
+import { waitForChange } from '../console/agents.js';
 import {
   createClient,
   expectRefusal,
@@ -25,10 +26,6 @@ function postMessage(client, tripId, text, id = randomUUID()) {
 
 async function listMessages(client, tripId) {
   return (await expectSuccess(client.get(`/trips/${tripId}/messages`))).items;
-}
-
-function waitForChange(socket, resource) {
-  return socket.waitForEvent('resource.changed', (event) => event.resource === resource);
 }
 
 test('lists a message for its recipient as unread', async () => {

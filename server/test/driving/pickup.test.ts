@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { encodePolyline } from '../../src/geo/coordinates.js';
-import { expectRefusal, expectSuccess, waitUntil } from '../support/clients.js';
+import { expectRefusal, expectSuccess, openSocket, waitUntil } from '../support/clients.js';
 import {
   createArrivedRide,
   createPassenger,
+  DROPOFF,
   getPointNearPickup,
   getTrip,
 } from '../support/rides.js';
@@ -32,6 +33,31 @@ test("starts a trip with the passenger's PIN", async () => {
   const trip = await expectSuccess(postTransition('in_progress', { startPin }));
 
   assert.equal(trip.status, 'in_progress');
+});
+
+test('tells the driver that a PIN is required without sending it', async () => {
+  const { driver, tripId } = await createRideWithPin();
+
+  const { requiresStartPin, startPin } = await getTrip(driver, tripId);
+
+  assert.deepEqual({ requiresStartPin, startPin }, { requiresStartPin: true, startPin: null });
+});
+
+test("omits the PIN from the driver's trip.updated event", async () => {
+  const { driver, passenger, tripId } = await createRideWithPin();
+  const { waitForEvent } = await openSocket(driver);
+
+  await expectSuccess(passenger.put(`/trips/${tripId}/destination`, DROPOFF));
+
+  assert.equal((await waitForEvent('trip.updated')).trip.startPin, null);
+});
+
+test('starts without a PIN after the passenger waives it', async () => {
+  const { passenger, tripId, postTransition } = await createRideWithPin();
+
+  await expectSuccess(passenger.delete(`/trips/${tripId}/start-pin`));
+
+  assert.equal((await expectSuccess(postTransition('in_progress'))).status, 'in_progress');
 });
 
 test('refuses a start without the required PIN', async () => {

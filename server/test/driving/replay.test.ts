@@ -16,7 +16,7 @@ import {
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-const atPickup = { location: PICKUP.location };
+const AT_PICKUP = { location: PICKUP.location };
 
 async function createRideCancelledOffline() {
   const ride = await createArrivedRide(server);
@@ -32,7 +32,7 @@ test('accepts a repeat of an applied transition without effect', async () => {
   const ride = await createStartedRide(server);
   const { version } = await getTrip(ride.driver, ride.tripId);
 
-  const trip = await expectSuccess(ride.postTransition('arrived', { ...atPickup, sequence: 1 }));
+  const trip = await expectSuccess(ride.postTransition('arrived', { ...AT_PICKUP, sequence: 1 }));
 
   assert.deepEqual([trip.status, trip.version], ['in_progress', version]);
 });
@@ -42,7 +42,7 @@ test('applies concurrent repeats of a transition once', async () => {
 
   await Promise.all(
     [1, 2, 3].map(() =>
-      expectSuccess(ride.postTransition('arrived', { ...atPickup, sequence: 1 })),
+      expectSuccess(ride.postTransition('arrived', { ...AT_PICKUP, sequence: 1 })),
     ),
   );
 
@@ -52,10 +52,10 @@ test('applies concurrent repeats of a transition once', async () => {
 
 test('rejects a transition whose sequence is not above the last one', async () => {
   const ride = await createAcceptedRide(server);
-  await expectSuccess(ride.postPings([{ ...atPickup, sequence: 5 }]));
+  await expectSuccess(ride.postPings([{ ...AT_PICKUP, sequence: 5 }]));
 
   await expectRefusal(
-    ride.postTransition('arrived', { ...atPickup, sequence: 4 }),
+    ride.postTransition('arrived', { ...AT_PICKUP, sequence: 4 }),
     409,
     'out_of_order',
   );
@@ -71,7 +71,7 @@ test('accepts the items that follow a rejected one', async () => {
   const ride = await createAcceptedRide(server);
   await ride.postTransition('completed');
 
-  const trip = await expectSuccess(ride.postTransition('arrived', atPickup));
+  const trip = await expectSuccess(ride.postTransition('arrived', AT_PICKUP));
 
   assert.equal(trip.status, 'arrived');
 });
@@ -80,7 +80,7 @@ test('judges arrived by the location at the tap, not the last ping', async () =>
   const ride = await createAcceptedRide(server);
   await expectSuccess(ride.postPings([{ location: getPointNearPickup(2000) }]));
 
-  const trip = await expectSuccess(ride.postTransition('arrived', atPickup));
+  const trip = await expectSuccess(ride.postTransition('arrived', AT_PICKUP));
 
   assert.equal(trip.status, 'arrived');
 });
@@ -145,7 +145,7 @@ test('opens no report when a cancelled trip had not started', async () => {
   const ride = await createAcceptedRide(server);
   await expectSuccess(ride.passenger.post(`/trips/${ride.tripId}/cancel`));
 
-  await ride.postTransition('arrived', atPickup);
+  await ride.postTransition('arrived', AT_PICKUP);
 
   assert.deepEqual(await findReports(ride.tripId), []);
 });
@@ -154,17 +154,17 @@ test('keeps the pings of a trip that started after its cancellation', async () =
   const ride = await createRideCancelledOffline();
   await ride.postTransition('in_progress');
 
-  const { outcomes } = await expectSuccess(ride.postPings([atPickup, atPickup]));
+  const { outcomes } = await expectSuccess(ride.postPings([AT_PICKUP, AT_PICKUP]));
 
   assert.deepEqual(outcomes, ['stored', 'stored']);
 });
 
 test('stores a repeated ping once', async () => {
   const ride = await createAcceptedRide(server);
-  await expectSuccess(ride.postPings([{ ...atPickup, sequence: 1 }]));
+  await expectSuccess(ride.postPings([{ ...AT_PICKUP, sequence: 1 }]));
 
   const { outcomes } = await expectSuccess(
-    ride.postPings([1, 2].map((sequence) => ({ ...atPickup, sequence }))),
+    ride.postPings([1, 2].map((sequence) => ({ ...AT_PICKUP, sequence }))),
   );
 
   assert.deepEqual(outcomes, ['duplicate', 'stored']);
@@ -172,8 +172,8 @@ test('stores a repeated ping once', async () => {
 
 const INVALID_PINGS = {
   'at 0,0': { location: { lat: 0, lng: 0 } },
-  'dated 2035': { ...atPickup, recordedAt: '2035-01-01T00:00:00Z' },
-  'flagged as mocked': { ...atPickup, mocked: true },
+  'dated 2035': { ...AT_PICKUP, recordedAt: '2035-01-01T00:00:00Z' },
+  'flagged as mocked': { ...AT_PICKUP, mocked: true },
 };
 
 for (const [description, invalidPing] of Object.entries(INVALID_PINGS)) {
@@ -195,10 +195,10 @@ for (const [description, invalidPing] of Object.entries(INVALID_PINGS)) {
 
 test('stores heading -1 as null', async () => {
   const ride = await createAcceptedRide(server);
-  await expectSuccess(ride.postPings([{ ...atPickup, heading: 90 }]));
+  await expectSuccess(ride.postPings([{ ...AT_PICKUP, heading: 90 }]));
   server.clock.advance(4);
 
-  await expectSuccess(ride.postPings([{ ...atPickup, heading: -1 }]));
+  await expectSuccess(ride.postPings([{ ...AT_PICKUP, heading: -1 }]));
 
   assert.equal((await getTrip(ride.passenger, ride.tripId)).driverPosition.heading, null);
 });

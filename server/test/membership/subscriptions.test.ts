@@ -25,7 +25,7 @@ const createAgent = () => signInAs(server, { role: 'agent' });
 const createUnsubscribedDriver = () => signInAs(server, { role: 'driver', isSubscribed: false });
 const getSubscription = (driver) => expectSuccess(driver.get('/driver/subscription'));
 const getDriverState = async (driver) => (await expectSuccess(driver.get('/me'))).driver;
-const goOnline = (driver) => driver.put('/driver/online', { online: true });
+const setOnline = (driver) => driver.put('/driver/online', { online: true });
 
 function recordPayment(agent, driver, requestKey = randomUUID()) {
   return agent.post(`/support/drivers/${driver.id}/payments`, { requestKey });
@@ -45,7 +45,7 @@ async function createPaidDriver() {
 
 async function createOnlinePaidDriver() {
   const driver = await createPaidDriver();
-  await expectSuccess(goOnline(driver));
+  await expectSuccess(setOnline(driver));
   return driver;
 }
 
@@ -167,9 +167,9 @@ test('go-online succeeds in the last second of grace and is refused at its end',
   const driver = await createPaidDriver();
 
   server.clock.set(addSeconds(GRACE_END, -1));
-  await expectSuccess(goOnline(driver));
+  await expectSuccess(setOnline(driver));
   server.clock.set(GRACE_END);
-  await expectRefusal(goOnline(driver), 403, 'subscription_inactive');
+  await expectRefusal(setOnline(driver), 403, 'subscription_inactive');
 });
 
 test('go-online after cancelling succeeds until the period end and is refused at it', async () => {
@@ -177,9 +177,9 @@ test('go-online after cancelling succeeds until the period end and is refused at
   await expectSuccess(driver.post('/driver/subscription/cancel'));
 
   server.clock.set(addSeconds(PERIOD_END, -1));
-  await expectSuccess(goOnline(driver));
+  await expectSuccess(setOnline(driver));
   server.clock.set(PERIOD_END);
-  await expectRefusal(goOnline(driver), 403, 'subscription_inactive');
+  await expectRefusal(setOnline(driver), 403, 'subscription_inactive');
 });
 
 test('cancelling without a subscription leaves the status none', async () => {

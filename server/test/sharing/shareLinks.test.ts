@@ -146,6 +146,14 @@ test('sends no position after a cancellation', async () => {
   assert.equal((await expectSuccess(watchTrip(token))).live, null);
 });
 
+test('refuses the token exactly 1,800 s after completion', async () => {
+  const { token } = await completeSharedRide();
+
+  server.clock.advance(1800);
+
+  await expectRefusal(watchTrip(token), 410, 'trip_not_active');
+});
+
 test('acceptance 8: refuses the token 31 minutes after completion', async () => {
   const { token } = await completeSharedRide();
 
