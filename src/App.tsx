@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { useConnectivity } from './hooks/useConnectivity';
 import { useLiveUpdates } from './hooks/useLiveUpdates';
 import { AccountNavigator } from './navigation/AccountNavigator';
@@ -22,10 +23,10 @@ function AppContent(): ReactElement {
   useLiveUpdates();
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <>
+    <ErrorBoundary>
       <AccountNavigator />
       <CallOverlay />
-    </>
+    </ErrorBoundary>
   );
 }
 
