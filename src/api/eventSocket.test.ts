@@ -68,3 +68,22 @@ test('drops a connection that does not answer a heartbeat', () => {
 
   expect(isSocketReady()).toBe(false);
 });
+
+test('replaces a connection that stays silent for 5 s after the app resumes', () => {
+  completeHandshake();
+
+  eventSocket.verifyConnection();
+  jest.advanceTimersByTime(5000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test('keeps a connection that answers after the app resumes', () => {
+  completeHandshake();
+
+  eventSocket.verifyConnection();
+  sockets[0].onmessage({ data: '{"type":"heartbeat"}' });
+  jest.advanceTimersByTime(5000);
+
+  expect(sockets).toHaveLength(1);
+});

@@ -2,6 +2,7 @@ import { getAbsoluteUrl } from './client';
 import type { Schemas, ServerEvent } from './types';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;
+const VERIFICATION_TIMEOUT_MS = 5000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -32,8 +33,11 @@ export function sendSocketMessage(message: Schemas['ClientMessage']): boolean {
 }
 
 export interface EventSocket {
-  /** Skips the remaining backoff, for when the app resumes or the network returns. */
-  reconnectNow(): void;
+  /**
+   * For when the app resumes or the network returns: skips the remaining backoff, or replaces an
+   * open connection that does not answer a heartbeat within `VERIFICATION_TIMEOUT_MS`.
+   */
+  verifyConnection(): void;
   close(): void;
 }
 
@@ -41,11 +45,13 @@ export interface EventSocket {
 export function openEventSocket(token: string): EventSocket {
   let socket: WebSocket | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let verificationTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let hasRecentMessage = false;
 
   function disconnect(): void {
     clearTimeout(reconnectTimer);
+    clearTimeout(verificationTimer);
     if (!socket) return;
     socket.onclose = socket.onmessage = socket.onopen = null;
     socket.close();
@@ -66,6 +72,7 @@ export function openEventSocket(token: string): EventSocket {
     socket.onmessage = ({ data }) => {
       const event: ServerEvent = JSON.parse(data);
       hasRecentMessage = true;
+      clearTimeout(verificationTimer);
       if (event.type === 'ready') {
         readySocket = socket;
         failureCount = 0;
@@ -74,7 +81,7 @@ export function openEventSocket(token: string): EventSocket {
     };
   }
 
-  // A connection that dies in a tunnel never closes by itself; an unanswered heartbeat reveals it.
+  // A connection that is half-open never fires `onclose`; an unanswered heartbeat reveals it.
   const heartbeatTimer = setInterval(() => {
     if (socket && !hasRecentMessage) return scheduleReconnect();
     hasRecentMessage = false;
@@ -83,8 +90,11 @@ export function openEventSocket(token: string): EventSocket {
   connect();
 
   return {
-    reconnectNow() {
-      if (!socket) connect();
+    verifyConnection() {
+      if (!socket) return connect();
+      if (!sendSocketMessage({ type: 'heartbeat' })) return;
+      clearTimeout(verificationTimer);
+      verificationTimer = setTimeout(connect, VERIFICATION_TIMEOUT_MS);
     },
     close() {
       clearInterval(heartbeatTimer);

@@ -66,8 +66,8 @@ export function useLiveUpdates(): void {
       subscribeToEvents((event) =>
         event.type === 'ready' ? refetchResources(['live', ...RESOURCES]) : applyServerEvent(event),
       ),
-      focusManager.subscribe((isFocused) => isFocused && socket.reconnectNow()),
-      onlineManager.subscribe((isOnline) => isOnline && socket.reconnectNow()),
+      focusManager.subscribe((isFocused) => isFocused && socket.verifyConnection()),
+      onlineManager.subscribe((isOnline) => isOnline && socket.verifyConnection()),
     ];
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
