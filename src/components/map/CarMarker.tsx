@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import type { Coordinates } from '../../api/types';
 import { useServices } from '../../services/AppServices';
 import { useColors } from '../../themes/theme';
 
-const GLIDE_DURATION_MS = 3000;
+const ANIMATION_DURATION_MS = 3000;
 const FRAME_INTERVAL_MS = 40;
 
 interface Pose extends Coordinates {
@@ -15,8 +15,8 @@ interface Pose extends Coordinates {
 }
 
 /** Moves from the displayed pose to the new one, turning the short way. A null heading keeps the last. */
-function useGlidingPose({ lat, lng }: Coordinates, heading: number | null): Pose {
-  const durationMs = useReducedMotion() ? FRAME_INTERVAL_MS : GLIDE_DURATION_MS;
+function useInterpolatedPose({ lat, lng }: Coordinates, heading: number | null): Pose {
+  const durationMs = useReducedMotion() ? FRAME_INTERVAL_MS : ANIMATION_DURATION_MS;
   const [pose, setPose] = useState({ lat, lng, heading: heading ?? 0 });
   const displayedPose = useRef(pose);
 
@@ -42,6 +42,27 @@ function useGlidingPose({ lat, lng }: Coordinates, heading: number | null): Pose
   return pose;
 }
 
+/** Memoized, because its marker renders on every frame of the animation. */
+const CarShape = memo(function CarShape(): ReactElement {
+  const colors = useColors();
+  return (
+    <Svg width={22} height={38} viewBox="0 0 22 38">
+      <Rect
+        x={1}
+        y={1}
+        width={20}
+        height={36}
+        rx={8}
+        fill={colors.foreground}
+        stroke={colors.surface}
+        strokeWidth={2}
+      />
+      <Rect x={5} y={9} width={12} height={7} rx={2.5} fill={colors.accent} />
+      <Rect x={5.5} y={26} width={11} height={4} rx={2} fill={colors.surface} opacity={0.55} />
+    </Svg>
+  );
+});
+
 export function CarMarker({
   location,
   heading,
@@ -51,8 +72,7 @@ export function CarMarker({
 }): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
-  const colors = useColors();
-  const pose = useGlidingPose(location, heading);
+  const pose = useInterpolatedPose(location, heading);
   return (
     <map.Marker location={pose}>
       <View
@@ -63,28 +83,7 @@ export function CarMarker({
         className="h-11 w-11 items-center justify-center"
       >
         <View style={{ transform: [{ rotate: `${pose.heading}deg` }] }}>
-          <Svg width={22} height={38} viewBox="0 0 22 38">
-            <Rect
-              x={1}
-              y={1}
-              width={20}
-              height={36}
-              rx={8}
-              fill={colors.foreground}
-              stroke={colors.surface}
-              strokeWidth={2}
-            />
-            <Rect x={5} y={9} width={12} height={7} rx={2.5} fill={colors.accent} />
-            <Rect
-              x={5.5}
-              y={26}
-              width={11}
-              height={4}
-              rx={2}
-              fill={colors.surface}
-              opacity={0.55}
-            />
-          </Svg>
+          <CarShape />
         </View>
       </View>
     </map.Marker>

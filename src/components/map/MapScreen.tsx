@@ -67,6 +67,8 @@ export function MapScreen({
       >
         <ScrollView
           bounces={false}
+          // Otherwise this view takes the first tap from a descendant modal while the keyboard is open.
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             gap: SPACING.stack,
             paddingHorizontal: SPACING.screen,

@@ -1,6 +1,7 @@
 import Mapbox from '@rnmapbox/maps';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Polyline } from 'react-native-svg';
+import { setConnected } from '../../store/connection';
 import { DROPOFF_LOCATION, PICKUP_LOCATION } from '../../test/fixtures';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { createMapboxMap } from './MapboxMap';
@@ -38,6 +39,10 @@ async function renderMap(accessToken, props = {}) {
 
 function getMapProps() {
   return screen.UNSAFE_getByType('MapView').props;
+}
+
+function moveCamera(center, isGestureActive) {
+  getMapProps().onCameraChanged({ properties: { center }, gestures: { isGestureActive } });
 }
 
 test('draws the route in longitude, latitude order', async () => {
@@ -84,21 +89,46 @@ test('keeps a loaded style when a tile fails later', async () => {
   expect(getMapProps().styleURL).toBe('light-style');
 });
 
-test.each([
-  [true, [[{ lat: 19.4, lng: -99.1 }]]],
-  [false, []],
-])(
-  'reports the center on idle only after a gesture: isGestureActive %s',
-  async (isGestureActive, expectedCalls) => {
-    const onCenterChange = jest.fn();
-    await renderMap('pk.test', { onCenterChange });
+test('loads the street style again when the connection returns', async () => {
+  await renderMap('pk.test');
+  act(() => setConnected(false));
+  act(() => getMapProps().onMapLoadingError());
 
-    getMapProps().onCameraChanged({ gestures: { isGestureActive } });
-    getMapProps().onMapIdle({ properties: { center: [-99.1, 19.4] } });
+  act(() => setConnected(true));
 
-    expect(onCenterChange.mock.calls).toEqual(expectedCalls);
-  },
-);
+  expect(getMapProps().styleURL).toBe('light-style');
+});
+
+test('reports the center where a gesture ends, without waiting for tiles', async () => {
+  const onCenterChange = jest.fn();
+  await renderMap('pk.test', { onCenterChange });
+
+  moveCamera([-99.1, 19.4], true);
+  moveCamera([-99.2, 19.5], false);
+
+  await waitFor(() => expect(onCenterChange.mock.calls).toEqual([[{ lat: 19.5, lng: -99.2 }]]));
+});
+
+test('does not report a center before the first gesture', async () => {
+  const onCenterChange = jest.fn();
+  await renderMap('pk.test', { onCenterChange });
+  jest.useFakeTimers();
+
+  moveCamera([-99.1, 19.4], false);
+  jest.advanceTimersByTime(1000);
+  jest.useRealTimers();
+
+  expect(onCenterChange).not.toHaveBeenCalled();
+});
+
+test('applies padding without moving the center of a map that reports it', async () => {
+  await renderMap('pk.test', { onCenterChange: jest.fn() });
+
+  expect(mockSetCamera).toHaveBeenLastCalledWith({
+    padding: { paddingTop: 50, paddingBottom: 300, paddingLeft: 0, paddingRight: 0 },
+    animationMode: 'none',
+  });
+});
 
 test('draws the route without Mapbox when there is no token', async () => {
   await renderMap('');

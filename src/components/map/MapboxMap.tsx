@@ -1,4 +1,5 @@
 import Mapbox from '@rnmapbox/maps';
+import debounce from 'lodash.debounce';
 import { useEffect, useId, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../api/types';
@@ -9,12 +10,14 @@ import type {
   MapMarkerProps,
   MapViewProps,
 } from '../../services/MapComponents';
+import { useConnectionStore } from '../../store/connection';
 import { useColors, useIsDark } from '../../themes/theme';
-import { getBounds, offsetCoordinates } from '../../utils/geometry';
+import { offsetCoordinates } from '../../utils/geometry';
+import { FocusCamera, PinCamera } from './MapboxCameras';
 import { plainMap } from './PlainMap';
-import { FOCUS_MARGIN, MIN_FOCUS_SPAN_METERS } from './viewport';
 
 const CIRCLE_SEGMENT_COUNT = 48;
+const CAMERA_DEBOUNCE_MS = 150;
 
 function toPosition({ lat, lng }: Coordinates): [number, number] {
   return [lng, lat];
@@ -29,33 +32,26 @@ function createPlainStyle(color: string): string {
   });
 }
 
-function FocusCamera({
-  focusPoints,
-  focusKey,
-  padding: { top, bottom },
-}: MapViewProps): ReactElement {
-  const camera = useRef<Mapbox.Camera>(null);
-  const {
-    southWest: { lat: south, lng: west },
-    northEast: { lat: north, lng: east },
-  } = getBounds(focusPoints, MIN_FOCUS_SPAN_METERS);
-  const stop = useMemo(
-    () => ({
-      bounds: { sw: [west, south], ne: [east, north] },
-      padding: {
-        paddingTop: top + FOCUS_MARGIN,
-        paddingBottom: bottom + FOCUS_MARGIN,
-        paddingLeft: FOCUS_MARGIN,
-        paddingRight: FOCUS_MARGIN,
-      },
-    }),
-    [west, south, east, north, top, bottom],
+/**
+ * Returns a camera listener that calls `onCenterChange` once the camera rests after a gesture.
+ * `onMapIdle` also waits for tiles, which on a slow network leaves the previous center in use.
+ */
+function useCenterListener(
+  onCenterChange: MapViewProps['onCenterChange'],
+): (state: Mapbox.MapState) => void {
+  const wasMovedByGesture = useRef(false);
+  const reportCenter = useMemo(
+    () => debounce((center: Coordinates) => onCenterChange?.(center), CAMERA_DEBOUNCE_MS),
+    [onCenterChange],
   );
-  useEffect(
-    () => camera.current?.setCamera({ ...stop, animationMode: 'easeTo', animationDuration: 600 }),
-    [stop, focusKey],
-  );
-  return <Mapbox.Camera ref={camera} defaultSettings={stop} />;
+  useEffect(() => reportCenter.cancel, [reportCenter]);
+  return ({ gestures, properties }) => {
+    const [lng, lat] = properties.center;
+    wasMovedByGesture.current ||= gestures.isGestureActive;
+    if (wasMovedByGesture.current && lat !== undefined && lng !== undefined) {
+      reportCenter({ lat, lng });
+    }
+  };
 }
 
 function MapboxView(props: MapViewProps): ReactElement {
@@ -63,7 +59,15 @@ function MapboxView(props: MapViewProps): ReactElement {
   const colors = useColors();
   const styleUrl = useIsDark() ? Mapbox.StyleURL.Dark : Mapbox.StyleURL.Light;
   const [styleState, setStyleState] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const wasMovedByGesture = useRef(false);
+  const handleCameraChange = useCenterListener(onCenterChange);
+  useEffect(
+    () =>
+      useConnectionStore.subscribe(({ isConnected }, { isConnected: wasConnected }) => {
+        if (!isConnected || wasConnected) return;
+        setStyleState((state) => (state === 'failed' ? 'loading' : state));
+      }),
+    [],
+  );
   return (
     <Mapbox.MapView
       style={StyleSheet.absoluteFill}
@@ -74,18 +78,9 @@ function MapboxView(props: MapViewProps): ReactElement {
         setStyleState((state) => (state === 'loading' ? 'loaded' : state))
       }
       onMapLoadingError={() => setStyleState((state) => (state === 'loading' ? 'failed' : state))}
-      onCameraChanged={({ gestures }) => {
-        wasMovedByGesture.current ||= gestures.isGestureActive;
-      }}
-      onMapIdle={({
-        properties: {
-          center: [lng, lat],
-        },
-      }) => {
-        if (wasMovedByGesture.current && lat !== undefined && lng !== undefined)
-          onCenterChange?.({ lat, lng });
-        wasMovedByGesture.current = false;
-      }}
+      onCameraChanged={onCenterChange && handleCameraChange}
+      // Android does not clip a SurfaceView to the rounded corners of a card.
+      surfaceView={isInteractive}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -94,7 +89,7 @@ function MapboxView(props: MapViewProps): ReactElement {
       logoPosition={{ left: 12, bottom: padding.bottom + 8 }}
       attributionPosition={{ left: 100, bottom: padding.bottom + 8 }}
     >
-      <FocusCamera {...props} />
+      {onCenterChange ? <PinCamera {...props} /> : <FocusCamera {...props} />}
       {children}
     </Mapbox.MapView>
   );

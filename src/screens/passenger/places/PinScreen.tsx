@@ -69,8 +69,8 @@ export function PinScreen({ route: { params } }: ScreenProps<'Pin'>): ReactEleme
           {t(approximatePlace ? 'passenger.pin.approximateHint' : 'passenger.pin.hint')}
         </Text>
       </View>
-      {/* The height is fixed, because a sheet that resizes would shift the map under the pin. */}
-      <View className="h-28 justify-center">
+      {/* One height fits every state, so that the sheet does not resize during a drag. */}
+      <View className="min-h-28 justify-center">
         {place && (
           <RowGroup>
             <ListRow icon={MapPin} title={place.name} subtitle={place.area} />
