@@ -1,12 +1,28 @@
-import { useRef, useState } from 'react';
-import Toast from 'react-native-toast-message';
+import { useEffect, useRef, useState } from 'react';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { getErrorMessage } from '../utils/errorMessage';
+
+let lastToast: { params: ToastShowParams; hidesAt: number } | null = null;
 
 export function showToast(
   message: string,
   type: 'success' | 'error' | 'message' = 'success',
 ): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 3000 });
+  const params = { type, text1: message, visibilityTime: type === 'error' ? 5000 : 3000 };
+  lastToast = { params, hidesAt: Date.now() + params.visibilityTime };
+  Toast.show(params);
+}
+
+/** For a modal with its own `ToastHost`: on unmount, moves its visible toast to the app's host. */
+export function useToastTransfer(): void {
+  useEffect(() => {
+    const toastBeforeMount = lastToast;
+    return () => {
+      if (!lastToast || lastToast === toastBeforeMount) return;
+      const remainingMs = lastToast.hidesAt - Date.now();
+      if (remainingMs > 0) Toast.show({ ...lastToast.params, visibilityTime: remainingMs });
+    };
+  }, []);
 }
 
 interface AsyncAction<Arguments extends unknown[]> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastTransfer } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../themes/theme';
 import { ThemeScope } from '../../themes/ThemeScope';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useToastTransfer();
   return (
     <Modal
       transparent
