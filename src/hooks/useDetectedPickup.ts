@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { reverseGeocode } from '../api/places';
-import type { Stop } from '../api/types';
+import type { Coordinates, Stop } from '../api/types';
 import { useServices } from '../services/AppServices';
 import type { LocationService } from '../services/LocationService';
 import { resolveWithin } from '../utils/resolveWithin';
@@ -10,6 +10,7 @@ import { toStop } from '../utils/stops';
 
 const LOCATION_TIMEOUT_MS = 8000;
 const REFRESH_INTERVAL_MS = 30_000;
+const MAX_DETECTION_AGE_MS = 90_000;
 
 type Detection =
   { status: 'denied' | 'unavailable'; pickup: null } | { status: 'found'; pickup: Stop };
@@ -31,8 +32,14 @@ async function detectPickup(
   };
 }
 
+function isDetectionExpired(detectedAt: number): boolean {
+  return Date.now() - detectedAt > MAX_DETECTION_AGE_MS;
+}
+
 interface DetectedPickup {
   pickup: Stop | null;
+  /** Outlasts an expired `pickup`, so that the map does not jump during the next detection. */
+  lastLocation: Coordinates | null;
   status: Detection['status'] | 'locating';
   detectAgain(): Promise<unknown>;
 }
@@ -41,7 +48,7 @@ interface DetectedPickup {
 export function useDetectedPickup(): DetectedPickup {
   const { t } = useTranslation();
   const { location } = useServices();
-  const { data, refetch } = useQuery({
+  const { data, dataUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: ['detectedPickup'],
     queryFn: () => detectPickup(location, t('passenger.currentLocation')),
     enabled: useIsFocused(),
@@ -49,5 +56,12 @@ export function useDetectedPickup(): DetectedPickup {
     // Where the passenger stood before a trip must not be offered as the pickup after it.
     gcTime: 0,
   });
-  return { pickup: data?.pickup ?? null, status: data?.status ?? 'locating', detectAgain: refetch };
+  // After time in the background, the cached detection is of a location that she may have left.
+  const detection = isFetching && isDetectionExpired(dataUpdatedAt) ? undefined : data;
+  return {
+    pickup: detection?.pickup ?? null,
+    lastLocation: data?.pickup?.location ?? null,
+    status: detection?.status ?? 'locating',
+    detectAgain: refetch,
+  };
 }

@@ -1,4 +1,3 @@
-import { Search } from 'lucide-react-native';
 import type { Coordinates, Place, Stop } from '../api/types';
 import { EstimateScreen } from '../screens/passenger/estimate/EstimateScreen';
 import { NewDestinationScreen } from '../screens/passenger/estimate/NewDestinationScreen';

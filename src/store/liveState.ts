@@ -4,16 +4,18 @@ import type { ServerEvent } from '../api/types';
 import { synchronizeClock } from './connection';
 import { applyOffer, closeOffer, useOfferStore } from './offer';
 import { useSessionStore } from './session';
-import { applyPosition, applyTrip, useTripStore } from './trip';
+import { applyPosition, applyTrip, dismissTrip, useTripStore } from './trip';
 
 /** Fetches the active trip and pending offer into the stores. */
 export async function refreshLiveState(): Promise<void> {
   const { token } = useSessionStore.getState();
   const previousOffer = useOfferStore.getState().offer;
-  const { serverTime, trip, offer } = await getLiveState(useTripStore.getState().trip?.id);
+  const knownTripId = useTripStore.getState().trip?.id;
+  const { serverTime, trip, offer } = await getLiveState(knownTripId);
   if (token !== useSessionStore.getState().token) return;
   synchronizeClock(serverTime);
   if (trip) applyTrip(trip);
+  else if (knownTripId && knownTripId === useTripStore.getState().trip?.id) dismissTrip();
   if (offer) applyOffer(offer);
   else if (previousOffer) closeOffer(previousOffer.id);
 }

@@ -52,6 +52,18 @@ export function applyTrip(trip: Trip): void {
   if (trip.driverPosition) applyPosition(trip.id, trip.driverPosition);
 }
 
+/**
+ * Applies the response to a trip request. A retried request returns the trip of its first attempt,
+ * which may have ended while the phone was offline; `applyTrip` alone would ignore that trip.
+ */
+export function applyRequestedTrip(trip: Trip): void {
+  applyTrip(trip);
+  const currentTrip = useTripStore.getState().trip;
+  if (!currentTrip || (currentTrip.id !== trip.id && !isActiveStatus(currentTrip.status))) {
+    useTripStore.setState({ trip });
+  }
+}
+
 /** Leaves the screen of an ended trip. */
 export function dismissTrip(): void {
   useTripStore.setState(({ trip }) => ({ trip: null, dismissedTripId: trip?.id ?? null }));

@@ -25,7 +25,6 @@ export const passenger = defineTranslations({
     },
     search: {
       placeholder: 'Calle y número, cruce o lugar',
-      leavingFrom: 'Sales de',
       change: 'Cambiar',
       clear: 'Borrar',
       chooseOnMap: 'Elegir en el mapa',
@@ -138,7 +137,6 @@ export const passenger = defineTranslations({
     },
     search: {
       placeholder: 'Street, intersection or place',
-      leavingFrom: 'Leaving from',
       change: 'Change',
       clear: 'Clear',
       chooseOnMap: 'Choose on the map',

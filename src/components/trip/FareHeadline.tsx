@@ -18,7 +18,7 @@ export function FareHeadline({
       <Text role="heading" className="text-center">
         {caption}
       </Text>
-      <Text variant="display" style={{ fontSize: 56, lineHeight: 68 }}>
+      <Text variant="display" maxFontSizeMultiplier={1.2} style={{ fontSize: 56, lineHeight: 68 }}>
         {amount}
       </Text>
     </View>

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { LocateFixed, Search } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +29,7 @@ export function PassengerHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useAccount().name?.split(' ')[0];
-  const { pickup, status, detectAgain } = useDetectedPickup();
+  const { pickup, lastLocation, status, detectAgain } = useDetectedPickup();
   const [focusKey, setFocusKey] = useState(0);
   const isFocused = useIsFocused();
   const { data: nearby } = useQuery({
@@ -51,7 +50,7 @@ export function PassengerHomeScreen(): ReactElement {
 
   return (
     <MapScreen
-      focusPoints={[pickup?.location ?? DEFAULT_MAP_CENTER]}
+      focusPoints={[lastLocation ?? DEFAULT_MAP_CENTER]}
       focusKey={focusKey}
       mapContent={
         <>

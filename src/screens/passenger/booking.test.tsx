@@ -1,5 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useFakeLocationStore } from '../../../dev/FakeLocationService';
+import { FakeLocationService, useFakeLocationStore } from '../../../dev/FakeLocationService';
+import { queryClient } from '../../api/queryClient';
 import { setConnected } from '../../store/connection';
 import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
 import { buildPassenger, buildTrip, DROPOFF_LOCATION, PICKUP_LOCATION } from '../../test/fixtures';
@@ -102,6 +104,49 @@ test('repeats the request key when a failed request is retried', async () => {
   await pressControl('Request');
 
   expect(requests.mock.calls[1][0].requestKey).toBe(requests.mock.calls[0][0].requestKey);
+});
+
+test('shows the outcome when a retried request finds its trip already ended', async () => {
+  stubRoute('POST /trips', buildTrip({ status: 'no_driver' }));
+  await openEstimate();
+
+  await pressControl('Request');
+
+  expect(await screen.findByText('No driver available')).toBeOnTheScreen();
+});
+
+test('omits a banknote that no longer covers the fare', async () => {
+  await openEstimate();
+  await pressControl('Banknote');
+  await pressControl('$200', 'radio');
+  stubRoute('POST /estimates', { ...ESTIMATE, fareMxn: 260 });
+  await act(() => queryClient.refetchQueries({ queryKey: ['estimate'] }));
+  await screen.findByText('$260');
+
+  await pressControl('Request');
+
+  expect(tripRequests.mock.calls[0][0].banknoteMxn).toBeUndefined();
+});
+
+test('does not use a pickup detected an hour before the app resumed', async () => {
+  const getCurrentFix = jest.fn(FakeLocationService.getCurrentFix);
+  const location = { ...FakeLocationService, getCurrentFix };
+  await renderApp({ account: buildPassenger(), services: { location } });
+  await screen.findByText('Palacio de Bellas Artes');
+  await waitFor(() => expect(queryClient.getQueryData(['detectedPickup'])).toBeDefined());
+  queryClient.setQueryData(['detectedPickup'], (detection) => detection, {
+    updatedAt: Date.now() - 3_600_000,
+  });
+  getCurrentFix.mockReturnValue(new Promise(() => undefined));
+  await act(async () => {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  });
+
+  await pressControl(/^Palacio de Bellas Artes/);
+
+  expect(await screen.findByRole('heading', { name: 'Pickup' })).toBeOnTheScreen();
 });
 
 test('shows the new fare when the estimate has expired', async () => {

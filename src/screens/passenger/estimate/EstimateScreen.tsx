@@ -18,7 +18,7 @@ import { Text } from '../../../components/ui/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/types';
 import { useBookingStore } from '../../../store/booking';
-import { applyTrip } from '../../../store/trip';
+import { applyRequestedTrip } from '../../../store/trip';
 import { EstimateSummary } from './EstimateSummary';
 import { TripOptions, type TripOptionValues } from './TripOptions';
 import { WomenOnlyCard } from './WomenOnlyCard';
@@ -31,7 +31,7 @@ export function EstimateScreen({
   const isWoman = useAccount().gender === 'woman';
   const womenOnly = useBookingStore((state) => state.womenOnly) && isWoman;
   const [requestKey] = useState(randomUUID);
-  const [options, setOptions] = useState<TripOptionValues>({});
+  const [chosenOptions, setChosenOptions] = useState<TripOptionValues>({});
   const query = useQuery({
     queryKey: ['estimate', stops],
     queryFn: () => createEstimate(stops),
@@ -40,10 +40,14 @@ export function EstimateScreen({
   const estimate = query.data;
   const { pickup, dropoff } = estimate ?? stops;
   const path = usePath(estimate?.routePolyline);
+  const fareMxn = estimate?.fareMxn ?? 0;
+  // Editing a stop can raise the fare above the banknote chosen earlier.
+  const coversFare = (chosenOptions.banknoteMxn ?? Infinity) >= fareMxn;
+  const options = coversFare ? chosenOptions : { ...chosenOptions, banknoteMxn: undefined };
 
   async function requestRide(estimateId: string): Promise<void> {
     try {
-      applyTrip(await requestTrip({ requestKey, estimateId, womenOnly, ...options }));
+      applyRequestedTrip(await requestTrip({ requestKey, estimateId, womenOnly, ...options }));
     } catch (error) {
       if (hasErrorCode(error, 'estimate_expired')) await query.refetch();
       throw error;
@@ -89,7 +93,7 @@ export function EstimateScreen({
       </RowGroup>
       <EstimateSummary label={t('passenger.estimate.fare')} query={query} />
       {isWoman && <WomenOnlyCard pickupLocation={stops.pickup.location} />}
-      <TripOptions values={options} fareMxn={estimate?.fareMxn ?? 0} onChange={setOptions} />
+      <TripOptions values={options} fareMxn={fareMxn} onChange={setChosenOptions} />
     </MapScreen>
   );
 }

@@ -36,7 +36,7 @@ export function EstimateSummary({ label, query }: EstimateSummaryProps): ReactEl
           )}
         </Text>
       </View>
-      <Text variant="display" style={{ fontSize: 40, lineHeight: 52 }}>
+      <Text variant="display" maxFontSizeMultiplier={1.2} style={{ fontSize: 40, lineHeight: 52 }}>
         {formatPesos(fareMxn)}
       </Text>
     </View>

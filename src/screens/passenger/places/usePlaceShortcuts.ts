@@ -1,5 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { Briefcase, House, Star, type LucideIcon } from 'lucide-react-native';
 import { getPlaceShortcuts } from '../../../api/places';

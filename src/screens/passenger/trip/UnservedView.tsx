@@ -8,7 +8,7 @@ import { StopMarker } from '../../../components/map/StopMarker';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { applyTrip, dismissTrip } from '../../../store/trip';
+import { applyRequestedTrip, dismissTrip } from '../../../store/trip';
 import { RequestCard } from './RequestCard';
 
 type MessageKey =
@@ -36,7 +36,7 @@ export function UnservedView({ trip }: { trip: Trip }): ReactElement {
           <Button
             label={t(trip.status === 'no_driver' ? 'common.retry' : 'passenger.requestAgain')}
             requiresConnection
-            onPress={async () => applyTrip(await rebookTrip(trip.id, { requestKey }))}
+            onPress={async () => applyRequestedTrip(await rebookTrip(trip.id, { requestKey }))}
           />
           <Button label={t('passenger.notNow')} variant="mutedLink" onPress={dismissTrip} />
         </>
