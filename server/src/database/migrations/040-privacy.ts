@@ -5,10 +5,13 @@ ALTER TABLE reports
 CREATE UNIQUE INDEX reports_request_key ON reports (trip_id, reporter_id, request_key);
 CREATE INDEX reports_on_call_mail_due ON reports (on_call_mail_due_at) WHERE on_call_mail_due_at IS NOT NULL;
 
-CREATE TABLE suspended_phones (
-  phone_hash text PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users
+CREATE TABLE deleted_phones (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  phone_hash text NOT NULL,
+  successor_id uuid REFERENCES users
 );
+CREATE INDEX deleted_phones_hash ON deleted_phones (phone_hash);
+CREATE INDEX blocked_pairs_driver ON blocked_pairs (driver_id);
 
 CREATE TABLE image_erasures (
   user_id uuid PRIMARY KEY REFERENCES users,

@@ -5,8 +5,8 @@ import { publishChange } from '../../realtime/invalidation.js';
 import { setDriverOffline } from '../drivers/availability.js';
 import { getReportDeadline } from '../reports/ownReports.js';
 import { endSubscription } from '../subscriptions/billing.js';
+import { recordDeletedPhone } from './deletedPhones.js';
 import { assertNoActiveTrip, lockUser } from './guards.js';
-import { recordSuspendedPhone } from './suspendedPhones.js';
 
 /** Agents need the photo and documents for as long as the last trip can be reported. */
 async function scheduleImageErasure(
@@ -35,8 +35,8 @@ async function removeDriver(
   userId: string,
   transaction: Transaction,
 ): Promise<void> {
-  await setDriverOffline(context, userId, null, transaction);
   await endSubscription(context, userId, transaction);
+  await setDriverOffline(context, userId, null, transaction);
   await context.database.DriverProfile.destroy({ where: { userId }, transaction });
 }
 
@@ -46,7 +46,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const user = await lockUser(context, userId, transaction);
     await assertNoActiveTrip(context, user, transaction);
-    if (user.status === 'suspended') await recordSuspendedPhone(context, user, transaction);
+    await recordDeletedPhone(context, user, transaction);
     if (user.role === 'driver') await removeDriver(context, userId, transaction);
     await scheduleImageErasure(context, userId, transaction);
     await database.SavedPlace.destroy({ where: { userId }, transaction });
@@ -56,8 +56,17 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       { phone: '' },
       { where: { phone: user.phone ?? '' }, transaction },
     );
+    // On a deleted account, the reason alone marks a suspension.
+    const suspensionReason = user.status === 'suspended' ? user.suspensionReason : null;
     await user.update(
-      { phone: null, name: null, gender: null, status: 'deleted', deletedAt: clock.now() },
+      {
+        phone: null,
+        name: null,
+        gender: null,
+        status: 'deleted',
+        suspensionReason,
+        deletedAt: clock.now(),
+      },
       { transaction },
     );
     publishChange(context, ALL_AGENTS, 'support', transaction);

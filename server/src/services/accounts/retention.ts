@@ -28,7 +28,10 @@ export async function purgeOldTrips(context: Context, batchSize: number): Promis
   return trips.length;
 }
 
-/** Erases the images of deleted accounts that are due and have no open report on any of their trips. */
+/**
+ * Erases the images of deleted accounts that are due and have no open report on any of their trips,
+ * and the hash of their number unless it still carries a suspension.
+ */
 export async function eraseDeletedAccountImages(
   { database, clock }: Context,
   batchSize: number,
@@ -42,6 +45,10 @@ export async function eraseDeletedAccountImages(
        ORDER BY due_at LIMIT $batchSize FOR UPDATE SKIP LOCKED
      ), erased_images AS (
        DELETE FROM images WHERE owner_id IN (SELECT user_id FROM batch)
+     ), erased_phones AS (
+       DELETE FROM deleted_phones USING users
+       WHERE user_id IN (SELECT user_id FROM batch) AND users.id = user_id
+         AND (suspension_reason IS NULL OR successor_id IS NOT NULL)
      )
      DELETE FROM image_erasures WHERE user_id IN (SELECT user_id FROM batch) RETURNING user_id`,
     { now: clock.now(), batchSize },

@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import type { User } from '../../database/models/User.js';
 import type { SignIn } from '../../schemas/auth.js';
 import { getAccount } from '../accounts/account.js';
-import { takeSuspension } from '../accounts/suspendedPhones.js';
+import { inheritRestrictions } from '../accounts/deletedPhones.js';
 import { createSession } from './sessions.js';
 
 function findOrCreateUser(context: Context, phone: string): Promise<User> {
@@ -11,8 +11,9 @@ function findOrCreateUser(context: Context, phone: string): Promise<User> {
     await database.acquireLock(`sign-in:${phone}`, transaction);
     const user = await database.User.findOne({ where: { phone }, transaction });
     if (user) return user;
-    const suspension = await takeSuspension(context, phone, transaction);
-    return database.User.create({ phone, createdAt: clock.now(), ...suspension }, { transaction });
+    const newUser = await database.User.create({ phone, createdAt: clock.now() }, { transaction });
+    await inheritRestrictions(context, newUser, phone, transaction);
+    return newUser;
   });
 }
 
