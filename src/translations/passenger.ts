@@ -109,6 +109,7 @@ export const passenger = defineTranslations({
     errors: {
       outside_coverage: 'Ese punto queda fuera de nuestra zona de servicio.',
       no_route: 'No encontramos una ruta en auto entre esos puntos.',
+      stops_too_close: 'Tu destino está junto a tu punto de partida.',
       road_data_missing: 'Los mapas no están disponibles por ahora.',
       too_many_saved_places: 'Puedes guardar hasta {{maxCount}} lugares. Quita uno primero.',
     },
@@ -221,6 +222,7 @@ export const passenger = defineTranslations({
     errors: {
       outside_coverage: 'That point is outside our service area.',
       no_route: 'We found no driving route between those points.',
+      stops_too_close: 'Your destination is right next to your pickup.',
       road_data_missing: 'Maps are not available right now.',
       too_many_saved_places: 'You can save up to {{maxCount}} places. Remove one first.',
     },

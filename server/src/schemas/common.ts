@@ -23,7 +23,7 @@ export function allowNull<Schema extends z.ZodType>(
 }
 
 export const TimestampSchema = z.iso.datetime();
-export const IdParamsSchema = z.object({ id: z.uuid() });
+export const IdParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 export const EmptySchema = z.object({}).openapi('Empty');
 
 export const CoordinatesSchema = z

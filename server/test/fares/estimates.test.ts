@@ -114,7 +114,7 @@ for (const [description, options] of [
 }
 
 test('refuses a dropoff equal to the pickup', async () => {
-  await expectRefusal(postEstimate(PICKUP.location), 422, 'no_route');
+  await expectRefusal(postEstimate(PICKUP.location), 422, 'stops_too_close');
 });
 
 for (const [description, location] of [

@@ -17,7 +17,7 @@ function assertStopsAreSeparate({ origin, destination }: Route): void {
   const distanceMeters = Math.round(getDistanceMeters(origin, destination));
   if (distanceMeters < MIN_STOP_SEPARATION_METERS) {
     throw new UnprocessableError(
-      'no_route',
+      'stops_too_close',
       `dropoff is ${distanceMeters} m from pickup; the minimum is ${MIN_STOP_SEPARATION_METERS} m`,
     );
   }

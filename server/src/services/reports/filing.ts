@@ -1,4 +1,3 @@
-import { getSecondsBetween } from '../../config/clock.js';
 import { RULES } from '../../config/rules.js';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
@@ -6,6 +5,7 @@ import type { Trip } from '../../database/models/Trip.js';
 import { ConflictError } from '../../errors/AppError.js';
 import type { OwnReport, ReportForm } from '../../schemas/reports.js';
 import { blockPair } from '../ratings/blockPair.js';
+import { loadTripFlags } from '../support/tripFlags.js';
 import { assertTripIsActive, getOwnTrip } from '../trips/access.js';
 import { sendOnCallMails } from './onCallMail.js';
 import { findRepeatedReport, openReport, type NewReport } from './openReport.js';
@@ -83,16 +83,11 @@ export async function reportStuckTrip(
 ): Promise<OwnReport> {
   const trip = await getOwnTrip(context, reporterId, tripId);
   assertTripIsActive(trip);
-  const profile = trip.driverId
-    ? await context.database.DriverProfile.findByPk(trip.driverId)
-    : null;
-  const silentSeconds = profile?.lastSeenAt
-    ? getSecondsBetween(profile.lastSeenAt, context.clock.now())
-    : 0;
-  if (silentSeconds < RULES.stuckTripSeconds) {
+  const getFlags = await loadTripFlags(context, [tripId]);
+  if (!getFlags(tripId).silentSince) {
     throw new ConflictError(
       'trip_not_stuck',
-      `silentSeconds is ${silentSeconds}; stuckTripSeconds is ${RULES.stuckTripSeconds}`,
+      `The driver has been silent for less than stuckTripSeconds ${RULES.stuckTripSeconds}`,
     );
   }
   return fileReport(context, {

@@ -51,7 +51,11 @@ async function planNewDestination(
   const trip = await getOwnTrip(context, passengerId, tripId);
   assertDestinationCanChange(trip);
   const drivenPart = await measureDrivenPart(context, trip);
-  const remainingRoute = await context.router.findRoute(drivenPart.endLocation, dropoff.location);
+  const remainingRoute = await context.router.findRoute(
+    drivenPart.endLocation,
+    dropoff.location,
+    'estimate',
+  );
   const distanceMeters = drivenPart.distanceMeters + remainingRoute.distanceMeters;
   const durationSeconds = drivenPart.durationSeconds + remainingRoute.durationSeconds;
   return {
