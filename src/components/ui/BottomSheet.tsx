@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastTransfer } from '../../hooks/useAsyncAction';
+import { useHasFullScreenOverlay } from '../../hooks/useFullScreenOverlay';
 import { SPACING } from '../../themes/theme';
 import { ThemeScope } from '../../themes/ThemeScope';
 import { IconButton } from './IconButton';
@@ -22,9 +23,11 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const hasFullScreenOverlay = useHasFullScreenOverlay();
   useToastTransfer();
   return (
     <Modal
+      visible={!hasFullScreenOverlay}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
