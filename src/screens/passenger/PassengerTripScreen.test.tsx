@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { FakeNotificationService } from '../../../dev/FakeNotificationService';
 import * as personRowModule from '../../components/trip/PersonRow';
 import { applyPosition, applyTrip } from '../../store/trip';
 import { stubRoute } from '../../test/fakeApi';
@@ -34,6 +36,26 @@ test('moves from Searching to the live trip on acceptance', async () => {
 
   expect(screen.getByText('Mariana is on the way')).toBeOnTheScreen();
 });
+
+test.each([
+  ['background', [['Mariana has arrived', 'Nissan Versa gris · A12-BCD']]],
+  ['active', []],
+])(
+  'notifies of the arrival only in the background: app state %s',
+  async (appState, expectedTexts) => {
+    const showNotification = jest.spyOn(FakeNotificationService, 'show').mockResolvedValue();
+    await openTrip();
+    const initialAppState = AppState.currentState;
+    AppState.currentState = appState;
+
+    await act(async () => applyTrip(buildTrip({ status: 'arrived', version: 2 })));
+    AppState.currentState = initialAppState;
+
+    expect(showNotification.mock.calls.map(([{ title, body }]) => [title, body])).toEqual(
+      expectedTexts,
+    );
+  },
+);
 
 test('returns to Home when the request is cancelled', async () => {
   stubRoute('POST /trips/trip-1/cancel', buildTrip({ status: 'cancelled_passenger', version: 2 }));

@@ -4,9 +4,11 @@ import { FareView } from './trip/FareView';
 import { LiveView } from './trip/LiveView';
 import { SearchingView } from './trip/SearchingView';
 import { UnservedView } from './trip/UnservedView';
+import { useStatusNotifications } from './trip/useStatusNotifications';
 
 export function PassengerTripScreen(): ReactElement | null {
   const trip = useTripStore((state) => state.trip);
+  useStatusNotifications();
   if (!trip) return null;
   switch (trip.status) {
     case 'requested':

@@ -10,22 +10,13 @@ import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { applyRequestedTrip, dismissTrip } from '../../../store/trip';
 import { RequestCard } from './RequestCard';
-
-type MessageKey =
-  'noDriver' | 'noWomanDriver' | 'driverCancelled' | 'closedBySupport' | 'cancelled';
-
-function getMessageKey({ status, womenOnly, cancelReason }: Trip): MessageKey {
-  if (cancelReason === 'closed_by_support') return 'closedBySupport';
-  if (status === 'no_driver') return womenOnly ? 'noWomanDriver' : 'noDriver';
-  return status === 'cancelled_driver' ? 'driverCancelled' : 'cancelled';
-}
+import { getUnservedText } from './unservedText';
 
 /** A trip that ended without a ride. One tap requests it again with the same options. */
 export function UnservedView({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const [requestKey] = useState(randomUUID);
-  const messageKey = getMessageKey(trip);
-  const title = t(`passenger.${messageKey}`, { name: trip.counterpart?.firstName });
+  const { title, body } = getUnservedText(trip);
   useAnnouncement(title);
   return (
     <MapScreen
@@ -43,7 +34,7 @@ export function UnservedView({ trip }: { trip: Trip }): ReactElement {
       }
     >
       <Text variant="heading">{title}</Text>
-      <Text color="foregroundMuted">{t(`passenger.${messageKey}Hint`)}</Text>
+      <Text color="foregroundMuted">{body}</Text>
       <RequestCard trip={trip} />
     </MapScreen>
   );
