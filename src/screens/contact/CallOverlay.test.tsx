@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import i18next from 'i18next';
 import { AppState, Linking } from 'react-native';
 import { useFakeNotificationStore } from '../../../dev/FakeNotificationService';
 import { useFakeVoiceStore } from '../../../dev/FakeVoiceService';
@@ -97,6 +98,27 @@ describe('incoming call', () => {
 
     expect(screen.getByText('Incoming call')).toBeOnTheScreen();
     expect(getVoiceState()).toMatchObject({ tone: 'ringtone', listeners: null });
+  });
+
+  describe('over an open sheet', () => {
+    const queryEmergencyAction = () =>
+      screen.queryByText('Call 911', { includeHiddenElements: true });
+
+    beforeEach(async () => {
+      await renderLiveTrip();
+      await pressControl('Safety');
+      await receiveSignal({ kind: 'invite' });
+    });
+
+    test('hides the sheet', () => {
+      expect(queryEmergencyAction()).toBeNull();
+    });
+
+    test('shows the sheet again once minimized', async () => {
+      await pressControl(i18next.t('contact.call.minimize'));
+
+      expect(queryEmergencyAction()).toBeOnTheScreen();
+    });
   });
 
   test('sends accept and an offer on Answer', async () => {
