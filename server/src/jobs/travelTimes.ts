@@ -1,5 +1,4 @@
 import { learnTravelTimeFactors } from '../geo/travelTimeFactors.js';
-import { purgeExpiredEstimates } from '../services/places/estimates.js';
 import type { Job } from './scheduler.js';
 
 export const TRAVEL_TIME_JOBS: Job[] = [
@@ -9,5 +8,4 @@ export const TRAVEL_TIME_JOBS: Job[] = [
     run: ({ database, clock, settings }) =>
       learnTravelTimeFactors(database, clock.now(), settings.TIME_ZONE),
   },
-  { name: 'purgeExpiredEstimates', intervalMs: 60_000, run: purgeExpiredEstimates },
 ];

@@ -55,6 +55,6 @@ placeRoutes.openapi(
   }),
   async (c) => {
     const estimate = await createEstimate(c.var.context, c.var.user.id, c.req.valid('json'));
-    return c.json(serializeEstimate(estimate), 200);
+    return c.json(serializeEstimate(c.var.context, estimate), 200);
   },
 );

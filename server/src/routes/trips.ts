@@ -85,7 +85,7 @@ tripRoutes.openapi(
     operationId: 'requestTrip',
     method: 'post',
     path: '/trips',
-    summary: 'Request a trip at a stored estimate',
+    summary: 'Request a trip at a signed estimate',
     ...requireRoles(['passenger']),
     request: { body: defineJsonBody(TripRequestSchema) },
     responses: defineJsonResponses(TripSchema),

@@ -29,7 +29,7 @@ export const EstimateRequestSchema = z.object({ pickup: StopSchema, dropoff: Sto
 
 export const EstimateSchema = z
   .object({
-    id: z.uuid(),
+    id: z.string().describe('Opaque and signed. Send it as `estimateId` to request the trip.'),
     pickup: StopSchema,
     dropoff: StopSchema,
     distanceMeters: z.int(),

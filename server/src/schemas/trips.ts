@@ -4,6 +4,8 @@ import { CANCEL_REASONS, PAYMENT_STATUSES, TRIP_STATUSES } from '../database/mod
 import { GenderSchema, VehicleSchema } from './account.js';
 import { allowNull, CoordinatesSchema, createTextSchema, TimestampSchema } from './common.js';
 
+const MAX_ESTIMATE_ID_LENGTH = 100_000;
+
 export const TripStatusSchema = z.enum(TRIP_STATUSES).openapi('TripStatus');
 
 export const FareSchema = z
@@ -120,7 +122,7 @@ export const RequestKeySchema = z
 
 export const TripRequestSchema = z.object({
   requestKey: RequestKeySchema,
-  estimateId: z.uuid(),
+  estimateId: z.string().max(MAX_ESTIMATE_ID_LENGTH),
   womenOnly: z.boolean(),
   pickupNote: createTextSchema(RULES.maxPickupNoteLength, 0).optional(),
   banknoteMxn: z.literal(RULES.banknotesMxn).optional(),

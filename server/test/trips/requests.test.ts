@@ -96,3 +96,19 @@ test('skips the driver who cancelled when rebooking', async () => {
 
   assert.ok(await getOffer(fartherDriver));
 });
+
+test('refuses an estimate whose fare was altered', async () => {
+  const passenger = await createPassenger(server);
+  const request = await createTripRequest(passenger);
+  const content = Buffer.from(request.estimateId, 'base64url').toString('latin1');
+  const estimateId = Buffer.from(
+    content.replace('"fareMxn":136', '"fareMxn":1'),
+    'latin1',
+  ).toString('base64url');
+
+  await expectRefusal(
+    passenger.post('/trips', { ...request, estimateId }),
+    410,
+    'estimate_expired',
+  );
+});

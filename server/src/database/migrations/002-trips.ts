@@ -1,21 +1,4 @@
 export const sql = `
-CREATE TABLE estimates (
-  id uuid PRIMARY KEY,
-  passenger_id uuid NOT NULL REFERENCES users,
-  pickup point NOT NULL,
-  pickup_address text NOT NULL,
-  dropoff point NOT NULL,
-  dropoff_address text NOT NULL,
-  distance_meters integer NOT NULL,
-  duration_seconds integer NOT NULL,
-  free_flow_seconds integer NOT NULL,
-  route_polyline text NOT NULL,
-  tariff jsonb NOT NULL,
-  fare_mxn integer NOT NULL,
-  expires_at timestamptz NOT NULL
-);
-CREATE INDEX estimates_expiry ON estimates (expires_at);
-
 CREATE TABLE trips (
   id uuid PRIMARY KEY,
   version integer NOT NULL DEFAULT 1,

@@ -3,7 +3,6 @@ import { defineAuditEntry, type AuditEntry } from './AuditEntry.js';
 import { defineBlockedPair, type BlockedPair } from './BlockedPair.js';
 import { defineChatMessage, type ChatMessage } from './ChatMessage.js';
 import { defineDriverProfile, type DriverProfile } from './DriverProfile.js';
-import { defineEstimate, type Estimate } from './Estimate.js';
 import { defineImage, type Image } from './Image.js';
 import { defineLocationPing, type LocationPing } from './LocationPing.js';
 import { defineOperatorSettings, type OperatorSettings } from './OperatorSettings.js';
@@ -24,7 +23,6 @@ export interface Models {
   BlockedPair: ModelStatic<BlockedPair>;
   ChatMessage: ModelStatic<ChatMessage>;
   DriverProfile: ModelStatic<DriverProfile>;
-  Estimate: ModelStatic<Estimate>;
   Image: ModelStatic<Image>;
   LocationPing: ModelStatic<LocationPing>;
   OperatorSettings: ModelStatic<OperatorSettings>;
@@ -47,7 +45,6 @@ export function defineModels(sequelize: Sequelize): Models {
     BlockedPair: defineBlockedPair(sequelize),
     ChatMessage: defineChatMessage(sequelize),
     DriverProfile: defineDriverProfile(sequelize),
-    Estimate: defineEstimate(sequelize),
     Image: defineImage(sequelize),
     LocationPing: defineLocationPing(sequelize),
     OperatorSettings: defineOperatorSettings(sequelize),

@@ -1,13 +1,12 @@
-import { Op } from 'sequelize';
 import { addSeconds } from '../../config/clock.js';
 import type { Context } from '../../context.js';
-import type { Estimate } from '../../database/models/Estimate.js';
-import { GoneError, UnprocessableError } from '../../errors/AppError.js';
+import { UnprocessableError } from '../../errors/AppError.js';
 import { encodePolyline, getDistanceMeters } from '../../geo/coordinates.js';
 import type { Route } from '../../geo/router.js';
 import type { EstimateRequest, EstimateView } from '../../schemas/places.js';
 import { getOperatorSettings } from '../operatorSettings.js';
 import { calculateFare } from '../trips/fare.js';
+import { signEstimate, type Estimate } from './signedEstimates.js';
 
 const ESTIMATE_LIFETIME_SECONDS = 600;
 const MIN_STOP_SEPARATION_METERS = 50;
@@ -23,7 +22,6 @@ function assertStopsAreSeparate({ origin, destination }: Route): void {
   }
 }
 
-/** Routes and prices a trip, and stores the result so that a request can only refer to it by id. */
 export async function createEstimate(
   context: Context,
   passengerId: string,
@@ -34,7 +32,7 @@ export async function createEstimate(
     getOperatorSettings(context),
   ]);
   assertStopsAreSeparate(route);
-  const estimate = context.database.Estimate.build({
+  return {
     passengerId,
     pickup: route.origin,
     pickupAddress: pickup.address,
@@ -46,36 +44,19 @@ export async function createEstimate(
     routePolyline: encodePolyline(route.path),
     tariff,
     fareMxn: calculateFare(tariff, route.distanceMeters, route.durationSeconds).totalMxn,
-    expiresAt: addSeconds(context.clock.now(), ESTIMATE_LIFETIME_SECONDS),
-  });
-  return estimate.save({ returning: false, validate: false });
+    expiresAtMs: addSeconds(context.clock.now(), ESTIMATE_LIFETIME_SECONDS).getTime(),
+  };
 }
 
-export async function getValidEstimate(
-  { database, clock }: Context,
-  passengerId: string,
-  estimateId: string,
-): Promise<Estimate> {
-  const estimate = await database.Estimate.findOne({ where: { id: estimateId, passengerId } });
-  if (!estimate || estimate.expiresAt <= clock.now()) {
-    throw new GoneError('estimate_expired', `Estimate ${estimateId} is expired or unknown`);
-  }
-  return estimate;
-}
-
-export async function purgeExpiredEstimates({ database, clock }: Context): Promise<void> {
-  await database.Estimate.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
-}
-
-export function serializeEstimate(estimate: Estimate): EstimateView {
+export function serializeEstimate(context: Context, estimate: Estimate): EstimateView {
   return {
-    id: estimate.id,
+    id: signEstimate(context, estimate),
     pickup: { address: estimate.pickupAddress, location: estimate.pickup },
     dropoff: { address: estimate.dropoffAddress, location: estimate.dropoff },
     distanceMeters: estimate.distanceMeters,
     durationSeconds: estimate.durationSeconds,
     fareMxn: estimate.fareMxn,
     routePolyline: estimate.routePolyline,
-    expiresAt: estimate.expiresAt.toISOString(),
+    expiresAt: new Date(estimate.expiresAtMs).toISOString(),
   };
 }

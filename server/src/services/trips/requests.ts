@@ -1,14 +1,14 @@
 import { addSeconds } from '../../config/clock.js';
 import { RULES } from '../../config/rules.js';
 import type { Context } from '../../context.js';
-import type { Estimate } from '../../database/models/Estimate.js';
 import type { Trip } from '../../database/models/Trip.js';
 import { ConflictError } from '../../errors/AppError.js';
 import type { TripRequest } from '../../schemas/trips.js';
 import { lockActiveUser } from '../auth/activeUser.js';
 import { generateDigits } from '../auth/signInCodes.js';
 import { advanceSearch } from '../dispatch/search.js';
-import { createEstimate, getValidEstimate } from '../places/estimates.js';
+import { createEstimate } from '../places/estimates.js';
+import { verifyEstimate, type Estimate } from '../places/signedEstimates.js';
 import { findActiveTrip, getOwnTrip } from './access.js';
 import { assertMayRequestWomenOnly } from './womenOnly.js';
 
@@ -78,7 +78,7 @@ export async function requestTrip(
   const { requestKey, womenOnly } = request;
   const existingTrip = await context.database.Trip.findOne({ where: { passengerId, requestKey } });
   if (existingTrip) return existingTrip;
-  return createTrip(context, await getValidEstimate(context, passengerId, request.estimateId), {
+  return createTrip(context, verifyEstimate(context, passengerId, request.estimateId), {
     requestKey,
     womenOnly,
     pickupNote: request.pickupNote || null,
