@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 function forbidImports(files, directories) {
   const group = ['dev', ...directories].map((directory) => `**/${directory}/**`);
@@ -19,7 +19,13 @@ module.exports = defineConfig(
     ignores: ['server', '**/dist', '**/.expo', 'src/api/generated', 'screenshots', 'test-results'],
   },
   expoConfig,
-  { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
+  {
+    rules: {
+      'import/no-named-as-default-member': 'off',
+      'import/no-named-as-default': 'off',
+      curly: ['error', 'multi-line'],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

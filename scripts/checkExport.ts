@@ -24,7 +24,7 @@ for (const platform of ['android', 'ios']) {
     `The ${platform} source map does not list /src/App.tsx`,
   );
   assert.deepEqual(
-    sources.filter((source) => /^\/(dev|src\/test)\//.test(source)),
+    sources.filter((source) => /^\/(dev|test)\//.test(source)),
     [],
     `The ${platform} bundle holds dev modules`,
   );

@@ -8,15 +8,15 @@ import { getServerNow } from './store/connection';
 import { applyServerEvent } from './store/liveState';
 import { startSession, useSessionStore } from './store/session';
 import { applyTrip, useTripStore } from './store/trip';
-import { buildDriverTrip, stubLiveState, stubUploads } from './test/driving';
-import { createNetworkError, stubFailure, stubRoute } from './test/fakeApi';
+import { buildDriverTrip, stubLiveState, stubUploads } from '../test/driving';
+import { createNetworkError, stubFailure, stubRoute } from '../test/fakeApi';
 import {
   buildDriver,
   buildOffer,
   DROPOFF_LOCATION,
   getTimestamp,
   PICKUP_LOCATION,
-} from './test/fixtures';
+} from '../test/fixtures';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({

@@ -1,7 +1,7 @@
 import { FakeSubscriptionService } from '../FakeSubscriptionService';
-import { stubRoute } from '../../src/test/fakeApi';
-import { buildDriver } from '../../src/test/fixtures';
-import { pressControl, renderWithProviders } from '../../src/test/renderWithProviders';
+import { stubRoute } from '../../test/fakeApi';
+import { buildDriver } from '../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
 import { SubscriptionControls } from './SubscriptionControls';
 
 test('sends the chosen status to the dev server', async () => {

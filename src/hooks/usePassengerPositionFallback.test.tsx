@@ -1,15 +1,15 @@
 import { act } from '@testing-library/react-native';
 import { useFakeLocationStore } from '../../dev/FakeLocationService';
 import { usePositionStore } from '../store/trip';
-import { stubRoute } from '../test/fakeApi';
+import { stubRoute } from '../../test/fakeApi';
 import {
   buildPassenger,
   buildTrip,
   DROPOFF_LOCATION,
   getTimestamp,
   PICKUP_LOCATION,
-} from '../test/fixtures';
-import { renderWithProviders } from '../test/renderWithProviders';
+} from '../../test/fixtures';
+import { renderWithProviders } from '../../test/renderWithProviders';
 import { usePassengerPositionFallback } from './usePassengerPositionFallback';
 
 const trip = buildTrip({ status: 'in_progress' });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { buildDriverTrip, stubLiveState, stubUploads } from '../test/driving';
-import { createNetworkError, createRefusal, stubFailure } from '../test/fakeApi';
-import { buildDriver, getTimestamp, PICKUP_LOCATION } from '../test/fixtures';
+import { buildDriverTrip, stubLiveState, stubUploads } from '../../test/driving';
+import { createNetworkError, createRefusal, stubFailure } from '../../test/fakeApi';
+import { buildDriver, getTimestamp, PICKUP_LOCATION } from '../../test/fixtures';
 import {
   getDriverTrip,
   loadQueue,

@@ -1,5 +1,5 @@
-import { stubRoute } from '../test/fakeApi';
-import { buildTrip, getTimestamp } from '../test/fixtures';
+import { stubRoute } from '../../test/fakeApi';
+import { buildTrip, getTimestamp } from '../../test/fixtures';
 import { refreshLiveState } from './liveState';
 import { applyTrip, useTripStore } from './trip';
 

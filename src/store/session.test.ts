@@ -1,7 +1,7 @@
 import { getAccount } from '../api/account';
 import { apiClient } from '../api/client';
-import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../test/fakeApi';
-import { buildPassenger } from '../test/fixtures';
+import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
+import { buildPassenger } from '../../test/fixtures';
 import { getErrorMessage } from '../utils/errorMessage';
 import { setConnected, useConnectionStore } from './connection';
 import { startSession, useSessionStore } from './session';

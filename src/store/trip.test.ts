@@ -1,4 +1,4 @@
-import { buildTrip, getTimestamp } from '../test/fixtures';
+import { buildTrip, getTimestamp } from '../../test/fixtures';
 import { applyTrip, dismissTrip, useTripStore } from './trip';
 
 function getStoredTrip() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { stubRoute } from '../../test/fakeApi';
-import { buildDriver } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { stubRoute } from '../../../test/fakeApi';
+import { buildDriver } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 import { DriverPreferences } from './DriverPreferences';
 
 beforeEach(() => stubRoute('PATCH /driver/preferences', (changes) => buildDriver(changes)));

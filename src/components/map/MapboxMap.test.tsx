@@ -2,8 +2,8 @@ import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Polyline } from 'react-native-svg';
 import { setConnected } from '../../store/connection';
-import { DROPOFF_LOCATION, PICKUP_LOCATION } from '../../test/fixtures';
-import { renderWithProviders } from '../../test/renderWithProviders';
+import { DROPOFF_LOCATION, PICKUP_LOCATION } from '../../../test/fixtures';
+import { renderWithProviders } from '../../../test/renderWithProviders';
 import { createMapboxMap } from './MapboxMap';
 import { RouteLayers } from './RouteLayers';
 

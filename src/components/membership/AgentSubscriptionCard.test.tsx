@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger } from '../../test/fixtures';
-import { buildSubscription, NO_SUBSCRIPTION } from '../../test/membershipFixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger } from '../../../test/fixtures';
+import { buildSubscription, NO_SUBSCRIPTION } from '../../../test/membershipFixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 import { AgentSubscriptionCard } from './AgentSubscriptionCard';
 
 const PAYMENT_ROUTE = 'POST /support/drivers/driver-1/payments';

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FareView } from '../../screens/passenger/trip/FareView';
 import { RatePassengerView } from '../../screens/trips/RatePassengerView';
 import { useTripStore } from '../../store/trip';
-import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, buildPassenger, buildTrip, FARE } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, buildPassenger, buildTrip, FARE } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 
 const ROUTE = 'POST /trips/trip-1/ratings';
 const trip = buildTrip({ status: 'completed', fare: FARE, paymentStatus: 'collected' });

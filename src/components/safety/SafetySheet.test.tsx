@@ -2,16 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useFakeLocationStore } from '../../../dev/FakeLocationService';
 import { usePositionStore } from '../../store/trip';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
 import {
   buildPassenger,
   buildTrip,
   DROPOFF_LOCATION,
   getTimestamp,
   PICKUP_LOCATION,
-} from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
-import { buildReport } from '../../test/reports';
+} from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
+import { buildReport } from '../../../test/reports';
 import { SafetyButton } from './SafetyButton';
 
 jest.mock('expo-linking');

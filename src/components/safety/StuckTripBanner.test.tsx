@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { RULES } from '../../api/generated/rules';
 import { usePositionStore } from '../../store/trip';
-import { stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip, getTimestamp, PICKUP_LOCATION } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
-import { buildReport } from '../../test/reports';
+import { stubRoute } from '../../../test/fakeApi';
+import { buildPassenger, buildTrip, getTimestamp, PICKUP_LOCATION } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
+import { buildReport } from '../../../test/reports';
 import { StuckTripBanner } from './StuckTripBanner';
 
 function renderAfterSilence(silentSeconds) {

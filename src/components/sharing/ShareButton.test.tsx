@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { setConnected } from '../../store/connection';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger, buildTrip } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 import { ShareButton } from './ShareButton';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { showToast } from '../../hooks/useAsyncAction';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 

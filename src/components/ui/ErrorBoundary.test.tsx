@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
 

@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { editReportDraft } from '../../store/reportDrafts';
 import { useSessionStore } from '../../store/session';
-import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, buildPassenger } from '../../test/fixtures';
+import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, buildPassenger } from '../../../test/fixtures';
 import {
   pressControl,
   pressTab,
   renderApp,
   renderWithProviders,
-} from '../../test/renderWithProviders';
-import { buildReport } from '../../test/reports';
+} from '../../../test/renderWithProviders';
+import { buildReport } from '../../../test/reports';
 import { AccountScreen } from './AccountScreen';
 
 const fileSharing = { shareFile: jest.fn(), deleteCachedFiles: jest.fn() };

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { accountScreens } from '../../navigation/accountScreens';
 import { Stack, STACK_OPTIONS } from '../../navigation/Stack';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, buildPassenger } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, buildPassenger } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
 
 async function editName(account = buildPassenger()) {
   await renderWithProviders(

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 

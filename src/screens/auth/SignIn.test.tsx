@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useSessionStore } from '../../store/session';
-import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 jest.mock('expo-linking');
 

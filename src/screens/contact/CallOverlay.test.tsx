@@ -16,10 +16,10 @@ import {
   renderLiveTrip,
   renderOutgoingCall,
   setConnectionState,
-} from '../../test/callHarness';
-import { createRefusal, stubFailure } from '../../test/fakeApi';
-import { buildTrip } from '../../test/fixtures';
-import { pressControl } from '../../test/renderWithProviders';
+} from '../../../test/callHarness';
+import { createRefusal, stubFailure } from '../../../test/fakeApi';
+import { buildTrip } from '../../../test/fixtures';
+import { pressControl } from '../../../test/renderWithProviders';
 
 const getVoiceState = useFakeVoiceStore.getState;
 

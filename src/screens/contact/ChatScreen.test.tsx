@@ -6,9 +6,9 @@ import { setConnected } from '../../store/connection';
 import { applyServerEvent } from '../../store/liveState';
 import { endSession } from '../../store/session';
 import { applyTrip } from '../../store/trip';
-import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, buildPassenger, buildTrip, getTimestamp } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, buildPassenger, buildTrip, getTimestamp } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 const SEND_ROUTE = 'POST /trips/trip-1/messages';
 const initialAppState = AppState.currentState;

@@ -10,10 +10,10 @@ import { FakeNotificationService } from '../../../dev/FakeNotificationService';
 import { useCallStore } from '../../store/call/callState';
 import { setConnected } from '../../store/connection';
 import { useTrackingStore } from '../../store/tracking';
-import { buildDriverTrip, stubUploads } from '../../test/driving';
-import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, getTimestamp, PICKUP_LOCATION } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { buildDriverTrip, stubUploads } from '../../../test/driving';
+import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, getTimestamp, PICKUP_LOCATION } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));

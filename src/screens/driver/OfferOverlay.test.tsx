@@ -4,10 +4,10 @@ import { BackHandler } from 'react-native';
 import { synchronizeClock } from '../../store/connection';
 import { applyOffer } from '../../store/offer';
 import { applyTrip } from '../../store/trip';
-import { buildDriverTrip, stubLiveState, stubUploads } from '../../test/driving';
-import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildDriver, buildOffer, FARE, getTimestamp } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { buildDriverTrip, stubLiveState, stubUploads } from '../../../test/driving';
+import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildDriver, buildOffer, FARE, getTimestamp } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 async function renderOffer(buildOverrides = () => ({}), options = {}) {
   await renderApp({ account: buildDriver({ online: true }), ...options });

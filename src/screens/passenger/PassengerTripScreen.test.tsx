@@ -3,15 +3,15 @@ import { AppState } from 'react-native';
 import { FakeNotificationService } from '../../../dev/FakeNotificationService';
 import * as personRowModule from '../../components/trip/PersonRow';
 import { applyPosition, applyTrip } from '../../store/trip';
-import { stubRoute } from '../../test/fakeApi';
+import { stubRoute } from '../../../test/fakeApi';
 import {
   buildPassenger,
   buildTrip,
   FARE,
   getTimestamp,
   PICKUP_LOCATION,
-} from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+} from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 function openTrip(overrides = {}) {
   return renderApp({ account: buildPassenger(), trip: buildTrip(overrides) });

@@ -3,9 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeLocationService, useFakeLocationStore } from '../../../dev/FakeLocationService';
 import { queryClient } from '../../api/queryClient';
 import { setConnected } from '../../store/connection';
-import { createRefusal, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip, DROPOFF_LOCATION, PICKUP_LOCATION } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
+import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import {
+  buildPassenger,
+  buildTrip,
+  DROPOFF_LOCATION,
+  PICKUP_LOCATION,
+} from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
 const HOME = { address: 'Orizaba 152, Roma Norte', location: PICKUP_LOCATION };
 const THEATER = { address: 'Palacio de Bellas Artes, Centro', location: DROPOFF_LOCATION };

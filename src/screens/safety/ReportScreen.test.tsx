@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip } from '../../test/fixtures';
-import { pressControl, renderApp } from '../../test/renderWithProviders';
-import { buildReport } from '../../test/reports';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger, buildTrip } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/renderWithProviders';
+import { buildReport } from '../../../test/reports';
 
 const ROUTE = 'POST /trips/trip-1/reports';
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { applyServerEvent } from '../../store/liveState';
-import { stubRoute } from '../../test/fakeApi';
-import { pressControl } from '../../test/renderWithProviders';
-import { buildApplicant, renderConsole, stubPage } from '../../test/supportFixtures';
+import { stubRoute } from '../../../test/fakeApi';
+import { pressControl } from '../../../test/renderWithProviders';
+import { buildApplicant, renderConsole, stubPage } from '../../../test/supportFixtures';
 
 const DECISION_ROUTE = 'POST /support/applications/driver-1/decision';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { stubRoute } from '../../test/fakeApi';
-import { pressControl } from '../../test/renderWithProviders';
-import { OPERATOR_SETTINGS, renderConsole } from '../../test/supportFixtures';
+import { stubRoute } from '../../../test/fakeApi';
+import { pressControl } from '../../../test/renderWithProviders';
+import { OPERATOR_SETTINGS, renderConsole } from '../../../test/supportFixtures';
 
 async function editSetting(section, label, text) {
   stubRoute('GET /support/settings', OPERATOR_SETTINGS);

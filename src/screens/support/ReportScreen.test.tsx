@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { FARE, getTimestamp } from '../../test/fixtures';
-import { pressControl } from '../../test/renderWithProviders';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { FARE, getTimestamp } from '../../../test/fixtures';
+import { pressControl } from '../../../test/renderWithProviders';
 import {
   buildPerson,
   buildSupportReport,
   buildSupportTrip,
   renderConsole,
   stubPage,
-} from '../../test/supportFixtures';
+} from '../../../test/supportFixtures';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createNetworkError, stubFailure, stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip, FARE } from '../../test/fixtures';
+import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { buildPassenger, buildTrip, FARE } from '../../../test/fixtures';
 import {
   pressControl,
   pressTab,
   renderApp,
   renderWithProviders,
-} from '../../test/renderWithProviders';
+} from '../../../test/renderWithProviders';
 import { HistoryScreen } from './HistoryScreen';
 
 const completedTrip = buildTrip({ status: 'completed', fare: FARE });

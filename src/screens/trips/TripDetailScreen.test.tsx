@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { stubRoute } from '../../test/fakeApi';
-import { buildPassenger, buildTrip, FARE, getTimestamp } from '../../test/fixtures';
-import { pressControl, renderWithProviders } from '../../test/renderWithProviders';
-import { buildReport } from '../../test/reports';
+import { stubRoute } from '../../../test/fakeApi';
+import { buildPassenger, buildTrip, FARE, getTimestamp } from '../../../test/fixtures';
+import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
+import { buildReport } from '../../../test/reports';
 import { TripDetailScreen } from './TripDetailScreen';
 
 const UNRATED = { canRate: true, closesAt: getTimestamp(86_400), given: null, received: null };

@@ -11,9 +11,9 @@ import {
   renderIncomingCall,
   renderLiveTrip,
   renderOutgoingCall,
-} from '../../test/callHarness';
-import { stubRoute } from '../../test/fakeApi';
-import { pressControl } from '../../test/renderWithProviders';
+} from '../../../test/callHarness';
+import { stubRoute } from '../../../test/fakeApi';
+import { pressControl } from '../../../test/renderWithProviders';
 import { useCallStore } from './callState';
 
 const LOWEST_CALL_ID = '00000000-0000-0000-0000-000000000000';

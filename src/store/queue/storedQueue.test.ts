@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getTimestamp, PICKUP_LOCATION } from '../../test/fixtures';
+import { getTimestamp, PICKUP_LOCATION } from '../../../test/fixtures';
 import { MAX_ITEM_COUNT, openStoredQueue } from './storedQueue';
 
 const TRIP = { id: '7b0c2f0e-58a4-4c0b-9a53-0d1f6f6f7a11', lastSequence: 0 };

@@ -2,15 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { useApplicationStore } from '../../../store/application';
 import { endSession, setAccount } from '../../../store/session';
-import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
-import { buildDriver } from '../../../test/fixtures';
+import {
+  createNetworkError,
+  createRefusal,
+  stubFailure,
+  stubRoute,
+} from '../../../../test/fakeApi';
+import { buildDriver } from '../../../../test/fixtures';
 import {
   buildApplication,
   buildSubscription,
   EMPTY_APPLICATION,
   NO_SUBSCRIPTION,
-} from '../../../test/membershipFixtures';
-import { pressControl, renderApp } from '../../../test/renderWithProviders';
+} from '../../../../test/membershipFixtures';
+import { pressControl, renderApp } from '../../../../test/renderWithProviders';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

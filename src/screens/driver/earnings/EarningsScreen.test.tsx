@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createNetworkError, stubFailure, stubRoute } from '../../../test/fakeApi';
-import { buildDriver } from '../../../test/fixtures';
-import { buildEarningsSummary, buildEarningsTrip } from '../../../test/membershipFixtures';
-import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
+import { createNetworkError, stubFailure, stubRoute } from '../../../../test/fakeApi';
+import { buildDriver } from '../../../../test/fixtures';
+import { buildEarningsSummary, buildEarningsTrip } from '../../../../test/membershipFixtures';
+import { pressControl, renderWithProviders } from '../../../../test/renderWithProviders';
 import { EarningsScreen } from './EarningsScreen';
 
 async function renderEarnings({ trips = [buildEarningsTrip()], services = {} } = {}) {

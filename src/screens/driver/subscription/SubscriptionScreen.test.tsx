@@ -6,10 +6,10 @@ import {
 } from '../../../../dev/FakeSubscriptionService';
 import { queryClient } from '../../../api/queryClient';
 import { operatorSubscriptionService } from '../../../services/operatorSubscriptionService';
-import { stubRoute } from '../../../test/fakeApi';
-import { buildDriver } from '../../../test/fixtures';
-import { buildSubscription, NO_SUBSCRIPTION } from '../../../test/membershipFixtures';
-import { pressControl, renderWithProviders } from '../../../test/renderWithProviders';
+import { stubRoute } from '../../../../test/fakeApi';
+import { buildDriver } from '../../../../test/fixtures';
+import { buildSubscription, NO_SUBSCRIPTION } from '../../../../test/membershipFixtures';
+import { pressControl, renderWithProviders } from '../../../../test/renderWithProviders';
 import { SubscriptionScreen } from './SubscriptionScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { useFakeLocationStore } from '../../../../dev/FakeLocationService';
 import { replayQueue } from '../../../store/driving';
-import { buildDriverTrip, stubUploads } from '../../../test/driving';
-import { createNetworkError, stubFailure } from '../../../test/fakeApi';
-import { buildDriver, DROPOFF_LOCATION, FARE } from '../../../test/fixtures';
-import { pressControl, renderApp } from '../../../test/renderWithProviders';
+import { buildDriverTrip, stubUploads } from '../../../../test/driving';
+import { createNetworkError, stubFailure } from '../../../../test/fakeApi';
+import { buildDriver, DROPOFF_LOCATION, FARE } from '../../../../test/fixtures';
+import { pressControl, renderApp } from '../../../../test/renderWithProviders';
 
 async function renderCompletedTrip(overrides = {}) {
   const trip = buildDriverTrip({

@@ -5,15 +5,15 @@ import { useFakeLocationStore } from '../../../../dev/FakeLocationService';
 import { replayQueue } from '../../../store/driving';
 import { recordFixes } from '../../../store/tracking';
 import { applyTrip } from '../../../store/trip';
-import { buildDriverTrip, stubLiveState, stubUploads } from '../../../test/driving';
-import { createNetworkError, createRefusal, stubFailure } from '../../../test/fakeApi';
+import { buildDriverTrip, stubLiveState, stubUploads } from '../../../../test/driving';
+import { createNetworkError, createRefusal, stubFailure } from '../../../../test/fakeApi';
 import {
   buildDriver,
   DROPOFF_LOCATION,
   getTimestamp,
   PICKUP_LOCATION,
-} from '../../../test/fixtures';
-import { pressControl, renderApp } from '../../../test/renderWithProviders';
+} from '../../../../test/fixtures';
+import { pressControl, renderApp } from '../../../../test/renderWithProviders';
 import { offsetCoordinates } from '../../../utils/geometry';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: jest.fn() }));

@@ -1,8 +1,8 @@
 import { configure } from '@testing-library/react-native';
-import { queryClient } from '../api/queryClient';
-import { useConnectionStore } from '../store/connection';
-import { endSession } from '../store/session';
-import { applyLanguage } from '../translations';
+import { queryClient } from '../src/api/queryClient';
+import { useConnectionStore } from '../src/store/connection';
+import { endSession } from '../src/store/session';
+import { applyLanguage } from '../src/translations';
 import { installFakeApi } from './fakeApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

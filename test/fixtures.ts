@@ -1,4 +1,4 @@
-import type { Account, Offer, Trip } from '../api/types';
+import type { Account, Offer, Trip } from '../src/api/types';
 
 export const PICKUP_LOCATION = { lat: 19.4117, lng: -99.1693 };
 export const DROPOFF_LOCATION = { lat: 19.4352, lng: -99.1412 };

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { useFakeVoiceStore } from '../../dev/FakeVoiceService';
-import { openEventSocket } from '../api/eventSocket';
-import { AccountNavigator } from '../navigation/AccountNavigator';
-import { CallOverlay } from '../screens/contact/CallOverlay';
+import { useFakeVoiceStore } from '../dev/FakeVoiceService';
+import { openEventSocket } from '../src/api/eventSocket';
+import { AccountNavigator } from '../src/navigation/AccountNavigator';
+import { CallOverlay } from '../src/screens/contact/CallOverlay';
 import { stubRoute } from './fakeApi';
 import { buildPassenger, buildTrip } from './fixtures';
 import { pressControl, renderWithProviders } from './renderWithProviders';

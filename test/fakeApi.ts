@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { apiClient } from '../api/client';
+import { apiClient } from '../src/api/client';
 
 const handlers = new Map<string, jest.Mock>();
 

@@ -1,16 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { FakeLocationService, useFakeLocationStore } from '../../dev/FakeLocationService';
-import { FakeNotificationService } from '../../dev/FakeNotificationService';
-import { FakePushService } from '../../dev/FakePushService';
-import { FakeSubscriptionService } from '../../dev/FakeSubscriptionService';
-import { FakeVoiceService } from '../../dev/FakeVoiceService';
-import type { Account, Trip } from '../api/types';
-import { AppProviders } from '../AppProviders';
-import { plainMap } from '../components/map/PlainMap';
-import { AccountNavigator } from '../navigation/AccountNavigator';
-import type { AppServices } from '../services/AppServices';
-import { startSession } from '../store/session';
-import { useTripStore } from '../store/trip';
+import { FakeLocationService, useFakeLocationStore } from '../dev/FakeLocationService';
+import { FakeNotificationService } from '../dev/FakeNotificationService';
+import { FakePushService } from '../dev/FakePushService';
+import { FakeSubscriptionService } from '../dev/FakeSubscriptionService';
+import { FakeVoiceService } from '../dev/FakeVoiceService';
+import type { Account, Trip } from '../src/api/types';
+import { AppProviders } from '../src/AppProviders';
+import { plainMap } from '../src/components/map/PlainMap';
+import { AccountNavigator } from '../src/navigation/AccountNavigator';
+import type { AppServices } from '../src/services/AppServices';
+import { startSession } from '../src/store/session';
+import { useTripStore } from '../src/store/trip';
 
 interface RenderOptions {
   account?: Account;

@@ -1,4 +1,4 @@
-import type { OperatorSettings, Person, SupportReport, SupportTrip } from '../api/support';
+import type { OperatorSettings, Person, SupportReport, SupportTrip } from '../src/api/support';
 import { stubRoute } from './fakeApi';
 import { buildPassenger, buildTrip, getTimestamp, VEHICLE } from './fixtures';
 import { pressTab, renderApp } from './renderWithProviders';

@@ -1,4 +1,4 @@
-import type { Trip } from '../api/types';
+import type { Trip } from '../src/api/types';
 import { stubRoute } from './fakeApi';
 import { buildTrip, FARE, getTimestamp } from './fixtures';
 

@@ -1,6 +1,6 @@
-import type { Application } from '../api/applications';
-import type { EarningsSummary, EarningsTrip } from '../api/earnings';
-import type { Subscription } from '../api/subscriptions';
+import type { Application } from '../src/api/applications';
+import type { EarningsSummary, EarningsTrip } from '../src/api/earnings';
+import type { Subscription } from '../src/api/subscriptions';
 import { VEHICLE } from './fixtures';
 
 const DOCUMENT_KINDS = ['licence', 'ine', 'registration', 'insurance'] as const;
