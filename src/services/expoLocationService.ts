@@ -58,7 +58,13 @@ function toFixes(locations: Location.LocationObject[]): LocationFix[] {
 }
 
 async function getCurrentFix(): Promise<LocationFix> {
-  return toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+  // Home asks every 30 s, so Android's dialog would return after each refusal.
+  return toFix(
+    await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    }),
+  );
 }
 
 async function getTrackingPermission(): Promise<TrackingPermission> {

@@ -14,7 +14,7 @@ export const passenger = defineTranslations({
       locationUnavailable: 'No encontramos tu ubicación. Escribe dónde te recogemos.',
     },
     whereTo: '¿A dónde vas?',
-    currentLocation: 'Tu ubicación',
+    currentLocation: 'Punto marcado en el mapa',
     targets: {
       pickup: 'Punto de partida',
       dropoff: 'Destino',
@@ -127,7 +127,7 @@ export const passenger = defineTranslations({
       locationUnavailable: 'We could not find your location. Type where to pick you up.',
     },
     whereTo: 'Where to?',
-    currentLocation: 'Your location',
+    currentLocation: 'Spot marked on the map',
     targets: {
       pickup: 'Pickup',
       dropoff: 'Destination',

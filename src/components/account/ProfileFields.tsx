@@ -7,6 +7,7 @@ import { RULES } from '../../api/generated/rules';
 import type { Account, Gender } from '../../api/types';
 import type { LocalImage } from '../../api/upload';
 import { pickProfilePhoto } from '../../services/imagePicker';
+import { GENDERS } from '../../utils/genders';
 import { Avatar } from '../ui/Avatar';
 import { usePressAction } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
@@ -17,7 +18,6 @@ import { ListRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
 import { FieldError } from '../ui/TextField';
 
-const GENDERS: Gender[] = ['woman', 'man', 'other', 'undisclosed'];
 const PHOTO_SIZE = 104;
 
 export interface ProfileValues {

@@ -59,6 +59,7 @@ export function SafetySheet({ trip, onClose }: { trip: Trip; onClose(): void }):
 
   return (
     <BottomSheet
+      staysInFront
       title={t('safety.sheet.title')}
       onClose={onClose}
       footer={

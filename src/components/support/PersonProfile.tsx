@@ -47,7 +47,7 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
   return (
     <View className="gap-stack">
       <ProfileHeading person={person} />
-      {person.status === 'suspended' && (
+      {person.suspensionReason !== null && (
         <Banner
           tone="danger"
           icon={ShieldBan}

@@ -8,12 +8,12 @@ import { getPersonName } from './labels';
 import { submitAction } from './queries';
 import { ReasonSheet } from './ReasonSheet';
 
-/** Suspends an active account, or reinstates a suspended one. */
+/** Suspends an active account or a deleted one's number, or reinstates a suspended one. */
 export function SuspensionButton({ person }: { person: PersonSummary }): ReactElement | null {
   const { t } = useTranslation();
   const isOwnAccount = useAccount().id === person.id;
   const [sheet, setSheet] = useState<'suspend' | 'reinstate' | null>(null);
-  if (isOwnAccount || person.status === 'deleted') return null;
+  if (isOwnAccount) return null;
 
   const name = getPersonName(person);
   const action = person.status === 'suspended' ? 'reinstate' : 'suspend';

@@ -36,7 +36,7 @@ export function TripParty({
         </Pressable>
         <PhoneButton person={person} />
       </View>
-      {person.status !== 'deleted' && <SuspensionButton person={person} />}
+      <SuspensionButton person={person} />
     </RowGroup>
   );
 }

@@ -17,17 +17,25 @@ interface BottomSheetProps extends PropsWithChildren {
   /** Called by the close button, the backdrop and Android's back button. */
   onClose(): void;
   footer?: ReactNode;
+  /** Other sheets hide while an offer or a call covers the screen. */
+  staysInFront?: boolean;
 }
 
 /** A modal sheet that is open while mounted. iOS shows one at a time, so never mount two. */
-export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  title,
+  onClose,
+  footer,
+  staysInFront = false,
+  children,
+}: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const hasFullScreenOverlay = useHasFullScreenOverlay();
   useToastTransfer();
   return (
     <Modal
-      visible={!hasFullScreenOverlay}
+      visible={staysInFront || !hasFullScreenOverlay}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

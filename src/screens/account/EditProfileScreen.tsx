@@ -1,4 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,28 +8,23 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
+import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { useAccount } from '../../hooks/useAccount';
 import { showToast } from '../../hooks/useAsyncAction';
-import type { ScreenProps } from '../../navigation/types';
 import { setAccount } from '../../store/session';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const reopensReview = account.driver?.applicationStatus === 'approved';
   const [isConfirmingReview, setIsConfirmingReview] = useState(false);
-  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, getValues, formState } = useForm<ProfileValues>({
     defaultValues: { name: account.name ?? '', gender: account.gender ?? undefined, photo: null },
   });
 
-  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setPendingExit(data.action));
   // A first trip request locks the gender without sending the account again.
   useEffect(() => void queryClient.invalidateQueries({ queryKey: ['account'] }), []);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   async function saveProfile(): Promise<void> {
     const { name, gender, photo } = getValues();
@@ -64,16 +58,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           onClose={() => setIsConfirmingReview(false)}
         />
       )}
-      {pendingExit && (
-        <ConfirmSheet
-          title={t('account.discard.title')}
-          message={t('account.discard.message')}
-          confirmLabel={t('account.discard.confirm')}
-          dismissLabel={t('account.discard.dismiss')}
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onClose={() => setPendingExit(null)}
-        />
-      )}
+      <UnsavedChangesGuard
+        isDirty={formState.isDirty}
+        isSaved={isSaved}
+        title={t('account.discard.title')}
+        message={t('account.discard.message')}
+        confirmLabel={t('account.discard.confirm')}
+        dismissLabel={t('account.discard.dismiss')}
+      />
     </Screen>
   );
 }

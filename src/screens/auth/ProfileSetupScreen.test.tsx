@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
+import { createNetworkError, createRefusal, stubFailure, stubRoute } from '../../../test/fakeApi';
 import { buildPassenger } from '../../../test/fixtures';
 import { pressControl, renderApp } from '../../../test/renderWithProviders';
 
@@ -52,4 +52,17 @@ test('keeps the form when the photo is refused', async () => {
 
   expect(await screen.findByText(/The photo is over 10 MB/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Ruiz');
+});
+
+test('registers a passenger although the photo upload times out', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  stubFailure('PUT /me/photo', createNetworkError('ETIMEDOUT'));
+  stubRoute('POST /me/profile', buildPassenger());
+  await openProfileSetup('Passenger');
+  await fillProfile();
+  await pressControl('Add photo');
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
 });
