@@ -61,8 +61,9 @@ export const FakeLocationService: LocationService = {
   requestTrackingPermission() {
     const { permission, backgroundPermission } = useFakeLocationStore.getState();
     if (permission === 'undetermined') useFakeLocationStore.setState({ permission: 'granted' });
-    if (backgroundPermission === 'undetermined')
+    if (backgroundPermission === 'undetermined') {
       useFakeLocationStore.setState({ backgroundPermission: 'granted' });
+    }
     return getTrackingPermission();
   },
   startTracking: async () => useFakeLocationStore.setState({ isTracking: true }),

@@ -29,8 +29,9 @@ export async function setFakeSubscriptionState(state: FakeSubscriptionState): Pr
 }
 
 function assertNotFailing(): void {
-  if (useFakeSubscriptionStore.getState().state === 'failing')
+  if (useFakeSubscriptionStore.getState().state === 'failing') {
     throw new Error('FakeSubscriptionService state is failing');
+  }
 }
 
 /** Stands in for a billing provider that approves every payment at once. */

@@ -25,8 +25,9 @@ export function followRoute(path: Coordinates[]): void {
   timer = setInterval(() => {
     remainingMeters = Math.max(0, remainingMeters - METERS_PER_SECOND);
     const [location, nextPoint] = getRemainingPath(path, remainingMeters);
-    if (location && nextPoint)
+    if (location && nextPoint) {
       useFakeLocationStore.setState({ location, heading: getHeading(location, nextPoint) });
+    }
     if (remainingMeters === 0) clearInterval(timer);
   }, 1000);
 }

@@ -14,8 +14,9 @@ const VEHICLE_FIELDS = { Make: 'Nissan', Model: 'Versa', Colour: 'Gris', Plate: 
 const APPLICANT = { ...UNSUBSCRIBED_DRIVER, applicationStatus: 'submitted', hasDocuments: true };
 
 async function submitFromVehicleStep(page) {
-  for (const title of ['Your licence', 'Your documents', 'Check and send'])
+  for (const title of ['Your licence', 'Your documents', 'Check and send']) {
     await continueTo(page, title);
+  }
   await pressButton(page, 'Send for review');
 }
 
@@ -29,8 +30,9 @@ test('a new driver applies, is approved and lands on Subscription', async ({ ser
   await fillFields(page, { 'Licence number': 'n 1234 5678' });
   await uploadPhoto(page, "Driver's licence");
   await continueTo(page, 'Your documents');
-  for (const title of ['INE', 'Registration card', 'Insurance policy'])
+  for (const title of ['INE', 'Registration card', 'Insurance policy']) {
     await uploadPhoto(page, title);
+  }
   await continueTo(page, 'Check and send');
   await pressButton(page, 'Send for review');
   await expect(page.getByText('Submitted', { exact: true })).toBeVisible();

@@ -25,8 +25,9 @@ async function openRide(server, openApp) {
   const pages = await Promise.all(
     [ride.passenger, ride.driver].map((session) => openApp({ session, prepare })),
   );
-  for (const page of pages)
+  for (const page of pages) {
     await expect(page.getByRole('button', { name: 'Call', exact: true })).toBeVisible();
+  }
   return { ...ride, pages, passengerPage: pages[0], driverPage: pages[1], receivedSignals };
 }
 
@@ -84,8 +85,9 @@ test('both parties calling at once are connected without answering', async ({
   const { pages } = await openRide(server, openApp);
   // Neither page may receive its credentials, and so send its invite, before both have dialed.
   const heldRoutes = [];
-  for (const page of pages)
+  for (const page of pages) {
     await page.route('**/relay-credentials', (route) => void heldRoutes.push(route));
+  }
   for (const page of pages) await pressButton(page, 'Call');
   await expect.poll(() => heldRoutes.length).toBe(2);
 
@@ -105,6 +107,7 @@ test('the end of the trip ends the call on both pages', async ({ server, openApp
       expect(page.getByText('Calls close when the trip ends.')).toBeVisible(),
     ),
   );
-  for (const page of ride.pages)
+  for (const page of ride.pages) {
     expect(await page.evaluate(() => window.peerConnections[0].connectionState)).toBe('closed');
+  }
 });

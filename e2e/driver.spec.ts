@@ -61,8 +61,9 @@ test('acceptance 11: after 2 min without network, the queued pings upload and bo
   await expect(passengerPage.getByText(DELAYED_BANNER)).toBeVisible();
   const queuedCount = await countQueuedItems(page);
   page.on('response', async (response) => {
-    if (response.url().endsWith('/pings'))
+    if (response.url().endsWith('/pings')) {
       outcomes.push(...(await response.json().catch(() => ({ outcomes: [] }))).outcomes);
+    }
   });
   network.reconnect();
 

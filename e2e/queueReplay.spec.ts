@@ -48,8 +48,9 @@ function createFaultyNetwork(serverUrl, token, faults) {
       body: JSON.stringify(body),
     });
     const result = await response.json();
-    if (!response.ok)
+    if (!response.ok) {
       throw new ApiError(result.code, result.message, response.status, result.details);
+    }
     result.outcomes?.forEach((outcome, index) => {
       if (outcome === 'stored') storedSequences.push(body.pings[index].sequence);
     });
@@ -125,8 +126,9 @@ async function createPhone(ride, api) {
     const transition = { status, location, occurredAt: new Date().toISOString() };
     const payment = { status: 'collected', cashCollectedMxn: storedTrip.fareEstimateMxn };
     if (status) await queue.append(storedTrip, { kind: 'transition', transition });
-    else if (getTrip().paymentStatus === 'pending')
+    else if (getTrip().paymentStatus === 'pending') {
       await queue.append(storedTrip, { kind: 'payment', payment });
+    }
   }
 
   await restart();
@@ -155,10 +157,11 @@ test('drops, duplicates, lost responses and restarts end with both sides agreein
 
       for (const event of events) {
         if (event !== 'passengerCancels') await phone.actions[event]();
-        else
+        else {
           isCancelled = await ride.passenger
             .api('POST', `${tripPath}/cancel`)
             .then(Boolean, () => false);
+        }
       }
       network.removeFaults();
       for (let stepIndex = 0; stepIndex < 4; stepIndex++) await phone.actions.nextStep();

@@ -89,9 +89,10 @@ for (const [action, buttonNames] of [
 
     await expect(page.getByText('Send code')).toBeVisible();
     const { token, account } = ride.passenger;
-    for (const text of [token, account.id, account.name, account.phone, ride.trip.id])
+    for (const text of [token, account.id, account.name, account.phone, ride.trip.id]) {
       await expect
         .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
         .not.toContain(text);
+    }
   });
 }

@@ -23,8 +23,9 @@ module.exports = function withNavigationAppQueries(config) {
       .flatMap((query) => query.intent ?? [])
       .map((intent) => intent.data?.[0].$['android:scheme']);
     const missingSchemes = ANDROID_SCHEMES.filter((scheme) => !declaredSchemes.includes(scheme));
-    if (missingSchemes.length > 0)
+    if (missingSchemes.length > 0) {
       manifest.queries = [...queries, { intent: missingSchemes.map(createViewIntent) }];
+    }
     return modConfig;
   });
 };

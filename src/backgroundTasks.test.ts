@@ -229,8 +229,9 @@ describe('on a trip', () => {
     applyTrip({ ...trip, version: 2, status: 'in_progress' });
     stubUploads(trip);
 
-    for (const second of [0, 59, 60, 64])
+    for (const second of [0, 59, 60, 64]) {
       await deliver(buildLocation(second, { location: DROPOFF_LOCATION }));
+    }
 
     expect(getNotifications()).toMatchObject([{ content: { title: 'Have you arrived?' } }]);
   });

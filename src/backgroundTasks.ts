@@ -14,6 +14,7 @@ subscribeToDriverAlerts(expoNotificationService);
 defineLocationTask(async (fixes) => {
   await waitUntilHydrated(useSessionStore, useSettingsStore, useTripStore);
   await recordFixes(fixes);
-  if (!requiresTracking(useSessionStore.getState().account, getDriverTrip()))
+  if (!requiresTracking(useSessionStore.getState().account, getDriverTrip())) {
     await expoLocationService.stopTracking();
+  }
 });

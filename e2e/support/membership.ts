@@ -43,8 +43,9 @@ export async function uploadPhoto(page: Page, title: string, buffer?: Buffer) {
 }
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+  }
 }
 
 /** Waits for the step called `nextTitle`, so that a second press cannot land on the same step. */

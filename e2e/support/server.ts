@@ -17,8 +17,9 @@ export function createApi(url: string, token?: string) {
       body: body && JSON.stringify(body),
     });
     const result = await response.json();
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`${method} ${path} answered ${response.status}: ${JSON.stringify(result)}`);
+    }
     return result;
   };
 }

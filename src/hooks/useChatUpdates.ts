@@ -54,10 +54,11 @@ export function useChatUpdates(trip: Trip): number {
     if (!latestMessage || latestMessage.id === announcedMessageId.current) return;
     announcedMessageId.current = latestMessage.id;
     const preview = getPreview(latestMessage.text);
-    if (AppState.currentState === 'background')
+    if (AppState.currentState === 'background') {
       void notifications.show({ id: NOTIFICATION_ID, title: senderName, body: preview });
-    else if (isFocused)
+    } else if (isFocused) {
       Toast.show({ type: 'message', text1: `${senderName}: ${preview}`, topOffset });
+    }
   }, [latestMessage, senderName, isFocused, topOffset, notifications]);
 
   useEffect(() => {

@@ -20,8 +20,9 @@ async function detectPickup(
   fallbackAddress: string,
 ): Promise<Detection> {
   let permission = await locationService.getForegroundPermission();
-  if (permission === 'undetermined')
+  if (permission === 'undetermined') {
     permission = await locationService.requestForegroundPermission();
+  }
   if (permission !== 'granted') return { status: 'denied', pickup: null };
   const fix = await resolveWithin(locationService.getCurrentFix(), LOCATION_TIMEOUT_MS);
   if (!fix) return { status: 'unavailable', pickup: null };

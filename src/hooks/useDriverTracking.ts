@@ -35,8 +35,9 @@ function useBackgroundTracking(isTracking: boolean, isQueueLoaded: boolean): voi
     return () => {
       unsubscribe();
       // Android unmounts the screens when the app is swiped away, and tracking has to outlive them.
-      if (!requiresTracking(useSessionStore.getState().account, getDriverTrip()))
+      if (!requiresTracking(useSessionStore.getState().account, getDriverTrip())) {
         void location.stopTracking().catch(() => undefined);
+      }
     };
   }, [isQueueLoaded, isTracking, location, permission]);
 }

@@ -30,8 +30,9 @@ const RESOURCES: Schemas['Resource'][] = [
 const POLLED_RESOURCES: Schemas['Resource'][] = ['account', 'chat', 'support'];
 
 function refetchResources(resources: string[]): void {
-  for (const resource of resources)
+  for (const resource of resources) {
     void queryClient.invalidateQueries({ queryKey: [resource] }, { cancelRefetch: false });
+  }
 }
 
 /** Feeds the stores from the socket, and from polling while the socket is down. */

@@ -118,8 +118,9 @@ export const expoLocationService: LocationService = {
   },
   getTrackingPermission,
   async requestTrackingPermission() {
-    if (toPermission(await Location.requestForegroundPermissionsAsync()) === 'granted')
+    if (toPermission(await Location.requestForegroundPermissionsAsync()) === 'granted') {
       await Location.requestBackgroundPermissionsAsync();
+    }
     const permission = await getTrackingPermission();
     // After "Allow Once", iOS refuses the always-on request without recording an answer.
     return permission === 'undetermined' ? 'foreground_only' : permission;
@@ -143,7 +144,8 @@ export const expoLocationService: LocationService = {
   },
   async stopTracking() {
     stopHeartbeat();
-    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
   },
 };

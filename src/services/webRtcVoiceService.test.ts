@@ -116,8 +116,9 @@ test('restores the default audio route, not the earpiece, when the speaker is tu
 test('releases the microphone, connection and audio session on close', async () => {
   (await openConnection()).close();
 
-  for (const release of [track.stop, microphone.release, peer.close, InCallManager.stop])
+  for (const release of [track.stop, microphone.release, peer.close, InCallManager.stop]) {
     expect(release).toHaveBeenCalledTimes(1);
+  }
 });
 
 test.each([

@@ -39,8 +39,9 @@ export const webRtcVoiceService: VoiceService = {
   },
   startTone(tone) {
     if (tone === 'ringback') InCallManager.startRingback('_DTMF_');
-    else
+    else {
       InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN, 'default', MAX_RINGTONE_SECONDS);
+    }
   },
   stopTone(tone) {
     if (tone === 'ringback') InCallManager.stopRingback();

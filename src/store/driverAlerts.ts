@@ -24,10 +24,12 @@ function describeOffer(offer: Offer): NotificationText {
 }
 
 function describeTripChange(trip: Trip, previousTrip: Trip): NotificationText | null {
-  if (trip.status === 'cancelled_passenger' && previousTrip.status !== trip.status)
+  if (trip.status === 'cancelled_passenger' && previousTrip.status !== trip.status) {
     return { title: i18next.t('driver.cancelled'), body: i18next.t('driver.cancelledHint') };
-  if (trip.destinationChangedAt !== previousTrip.destinationChangedAt)
+  }
+  if (trip.destinationChangedAt !== previousTrip.destinationChangedAt) {
     return { title: i18next.t('driver.alerts.newDestination'), body: getStopLabel(trip.dropoff) };
+  }
   return null;
 }
 

@@ -36,8 +36,9 @@ const uploadListener: UploadListener = {
     applyTrip(trip);
     // The driver may have left the trip's screens before its end was uploaded.
     if (trip.status !== 'completed') return;
-    for (const resource of ['trips', 'earnings'])
+    for (const resource of ['trips', 'earnings']) {
       void queryClient.invalidateQueries({ queryKey: [resource] });
+    }
   },
   async onTripVersion(tripId, tripVersion) {
     const { trip } = useTripStore.getState();
@@ -46,8 +47,9 @@ const uploadListener: UploadListener = {
   async onRejection(action, error) {
     if (action.kind === 'transition') recordRejection(action.transition, error);
     // A trip that the driver ended offline returns to the screen if the server still has it active.
-    if (useTripStore.getState().dismissedTripId === action.tripId)
+    if (useTripStore.getState().dismissedTripId === action.tripId) {
       useTripStore.setState({ dismissedTripId: null });
+    }
     await refreshLiveState().catch(() => undefined);
   },
 };
@@ -99,8 +101,9 @@ export function useDriverTrip(): Trip | null {
 export async function queueTransition(trip: Trip, transition: DriverTransition): Promise<void> {
   const queue = await loadQueue();
   const currentTrip = getDriverTrip();
-  if (currentTrip?.id !== trip.id || NEXT_STATUSES[currentTrip.status] !== transition.status)
+  if (currentTrip?.id !== trip.id || NEXT_STATUSES[currentTrip.status] !== transition.status) {
     return;
+  }
   await queue?.append(currentTrip, { kind: 'transition', transition });
   void replayQueue();
 }

@@ -12,8 +12,9 @@ export const useOfferStore = create<OfferState>(() => ({ offer: null, closedOffe
 
 export function applyOffer(offer: Offer): void {
   const state = useOfferStore.getState();
-  if (offer.id !== state.closedOfferId && offer.id !== state.offer?.id)
+  if (offer.id !== state.closedOfferId && offer.id !== state.offer?.id) {
     useOfferStore.setState({ offer });
+  }
 }
 
 export function closeOffer(offerId: string): void {

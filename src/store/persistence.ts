@@ -33,7 +33,8 @@ export function createPersistOptions<State>(storeName: string): PersistOptions<S
 
 export async function waitUntilHydrated(...stores: PersistedStore[]): Promise<void> {
   for (const { persist } of stores) {
-    if (!persist.hasHydrated())
+    if (!persist.hasHydrated()) {
       await new Promise<void>((resolve) => persist.onFinishHydration(() => resolve()));
+    }
   }
 }

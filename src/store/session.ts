@@ -46,7 +46,8 @@ installSessionHooks({
   onFailure(error, token) {
     if (error.code !== 'timeout') setConnected(error.code !== 'unreachable');
     if (error.status === 401 && token === useSessionStore.getState().token) endSession('expired');
-    if (error.code === 'account_suspended')
+    if (error.code === 'account_suspended') {
       void queryClient.invalidateQueries({ queryKey: ['account'] });
+    }
   },
 });

@@ -115,8 +115,9 @@ async function reportIdleFix(fix: LocationFix): Promise<void> {
   if (
     isUnreachable &&
     claimInterval('lastOfferCheckAt', fix.timestamp, RULES.tripPingIntervalSeconds)
-  )
+  ) {
     await refreshLiveState();
+  }
 }
 
 /**

@@ -24,8 +24,9 @@ export const usePositionStore = create<{ position: DriverPosition | null }>(() =
 export function applyPosition(tripId: string, position: DriverPosition): void {
   const currentPosition = usePositionStore.getState().position;
   const isOlder = currentPosition !== null && position.recordedAt < currentPosition.recordedAt;
-  if (useTripStore.getState().trip?.id === tripId && !isOlder)
+  if (useTripStore.getState().trip?.id === tripId && !isOlder) {
     usePositionStore.setState({ position });
+  }
 }
 
 function supersedesCurrentTrip(trip: Trip): boolean {

@@ -4,8 +4,9 @@ import { formatDistance, formatDuration } from './format';
 
 /** Returns what to tell the person about `error`, in their language. */
 export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof ApiError) || !i18next.exists(`errors.${error.code}`))
+  if (!(error instanceof ApiError) || !i18next.exists(`errors.${error.code}`)) {
     return i18next.t('errors.internal_error');
+  }
   const { distanceMeters, retryAfterSeconds } = error.details;
   const waitSeconds = Number(retryAfterSeconds);
   return i18next.t(`errors.${error.code}`, {

@@ -72,8 +72,9 @@ export function MessageBubble({
 }): ReactElement {
   const { t } = useTranslation();
   const content = { text: message.text, caption: formatTime(message.createdAt) };
-  if (!message.isOwn)
+  if (!message.isOwn) {
     return <Bubble variant="received" senderName={counterpartName} {...content} />;
+  }
   return (
     <Bubble
       variant="sent"

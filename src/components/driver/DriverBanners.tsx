@@ -17,8 +17,9 @@ export function LocationBanner(): ReactElement | null {
   const { t } = useTranslation();
   const problem = getTrackingProblem(useTrackingPermission());
   const isMocked = useTrackingStore((state) => state.isMocked);
-  if (!problem)
+  if (!problem) {
     return isMocked ? <Banner icon={MapPinOff} message={t('driver.location.mocked')} /> : null;
+  }
   return (
     <Banner
       icon={MapPinOff}

@@ -14,8 +14,9 @@ import { ListRow } from '../ui/Rows';
 import { formatDrivingDeadline, SUBSCRIPTION_TONES } from './subscriptionText';
 
 function describeNextStep({ status, currentPeriodEnd, usableUntil }: Subscription): string {
-  if (!allowsDriving(status) || !currentPeriodEnd || !usableUntil)
+  if (!allowsDriving(status) || !currentPeriodEnd || !usableUntil) {
     return i18next.t('membership.subscription.subscribeToDrive');
+  }
   return status === 'active'
     ? i18next.t('membership.subscription.nextPayment', {
         date: formatDayAndMonth(currentPeriodEnd),

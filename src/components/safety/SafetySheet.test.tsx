@@ -24,8 +24,9 @@ async function openSheet() {
 }
 
 async function openSheetOffline() {
-  for (const path of ['/places/reverse', '/trips/trip-1/reports', '/trips/trip-1/share-link'])
+  for (const path of ['/places/reverse', '/trips/trip-1/reports', '/trips/trip-1/share-link']) {
     stubFailure(`GET ${path}`, createNetworkError());
+  }
   await openSheet();
   await screen.findByText(/911 works without data/);
 }

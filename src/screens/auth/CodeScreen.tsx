@@ -34,8 +34,9 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, RULES.signInCodeLength);
     setCode(digits);
-    if (digits.length === RULES.signInCodeLength && digits !== code)
+    if (digits.length === RULES.signInCodeLength && digits !== code) {
       verification.mutate({ phone, code: digits });
+    }
   }
 
   async function resendCode(): Promise<void> {

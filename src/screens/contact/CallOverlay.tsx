@@ -23,8 +23,9 @@ function getCounterpartName(call: Call): string {
 /** Announces an incoming or missed call while another app, such as the driver's navigation, is in front. */
 function updateNotification(notifications: NotificationService, call: Call | null): void {
   const isAnnounced = call?.phase === 'incoming' || call?.endReason === 'missed';
-  if (!isAnnounced || AppState.currentState !== 'background')
+  if (!isAnnounced || AppState.currentState !== 'background') {
     return void notifications.dismiss(NOTIFICATION_ID);
+  }
   void notifications.show({
     id: NOTIFICATION_ID,
     title: getCounterpartName(call),
@@ -44,8 +45,9 @@ export function CallOverlay(): ReactElement | null {
   useEffect(
     () =>
       useCallStore.subscribe((state, previousState) => {
-        if (state.call?.phase !== previousState.call?.phase)
+        if (state.call?.phase !== previousState.call?.phase) {
           updateNotification(notifications, state.call);
+        }
       }),
     [notifications],
   );

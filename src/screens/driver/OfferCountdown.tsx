@@ -25,8 +25,9 @@ export function OfferCountdown({ offer }: { offer: Offer }): ReactElement {
   useEffect(() => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning), []);
   useEffect(() => {
     if (seconds === 0) closeOffer(offer.id);
-    else if (seconds <= URGENT_SECONDS)
+    else if (seconds <= URGENT_SECONDS) {
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    }
   }, [seconds, offer.id]);
 
   return (

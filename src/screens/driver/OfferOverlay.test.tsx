@@ -17,8 +17,9 @@ async function renderOffer(buildOverrides = () => ({}), options = {}) {
 test('shows the fare, the areas, the banknote and the women-only badge', async () => {
   await renderOffer(() => ({ womenOnly: true, banknoteMxn: 200 }));
 
-  for (const text of ['$79', 'Roma Norte', 'Centro', 'All yours · pays with $200', 'Women only'])
+  for (const text of ['$79', 'Roma Norte', 'Centro', 'All yours · pays with $200', 'Women only']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('ignores a tap on Accept as the offer appears', async () => {

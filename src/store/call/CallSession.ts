@@ -80,8 +80,9 @@ export class CallSession {
 
   /** Accepts the other party's call `callId`, which replaces this phone's own when both dialed. */
   accept(callId: string): void {
-    if (callId !== this.callId && this.phase !== 'preparing')
+    if (callId !== this.callId && this.phase !== 'preparing') {
       this.sendSignal({ kind: 'end', reason: 'hung_up' });
+    }
     this.callId = callId;
     this.enterPhase('connecting');
     this.sendSignal({ kind: 'accept' });
@@ -93,8 +94,9 @@ export class CallSession {
   /** Ends the call, and tells the other party when `signalReason` is given. */
   end(endReason: CallEndReason, signalReason?: EndSignalReason): void {
     if (this.phase === 'ended') return;
-    if (signalReason && this.phase !== 'preparing')
+    if (signalReason && this.phase !== 'preparing') {
       this.sendSignal({ kind: 'end', reason: signalReason });
+    }
     updateCall({ endReason });
     this.enterPhase('ended');
     this.connectionPromise?.then(
@@ -159,8 +161,9 @@ export class CallSession {
 
   private addQueuedCandidates(): void {
     if (this.remoteDescription !== 'applied') return;
-    for (const candidate of this.queuedCandidates.splice(0))
+    for (const candidate of this.queuedCandidates.splice(0)) {
       void this.runWithConnection((connection) => connection.addCandidate(candidate));
+    }
   }
 
   private handleConnectionState(state: RTCPeerConnectionState): void {
@@ -182,8 +185,9 @@ export class CallSession {
     this.phase = phase;
     updateCall({ phase });
     const timeout = PHASE_TIMEOUTS[phase];
-    if (timeout)
+    if (timeout) {
       this.phaseTimer = setTimeout(() => this.handleTimeout(timeout.reason), timeout.timeoutMs);
+    }
   }
 
   private handleTimeout(reason: CallEndReason): void {

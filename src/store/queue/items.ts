@@ -40,8 +40,9 @@ function applyAction(trip: Trip, action: ActionItem, clockOffsetMs: number): Tri
   if (status !== NEXT_STATUSES[trip.status]) return trip;
   const serverTime = new Date(Date.parse(occurredAt) + clockOffsetMs).toISOString();
   if (status === 'arrived') return { ...trip, status, arrivedAt: serverTime, legPolyline: null };
-  if (status === 'in_progress')
+  if (status === 'in_progress') {
     return { ...trip, status, startedAt: serverTime, legPolyline: trip.routePolyline };
+  }
   return { ...trip, status, endedAt: serverTime, legPolyline: null, paymentStatus: 'pending' };
 }
 

@@ -15,12 +15,13 @@ export const useRejectionStore = create<RejectionState>()(
 );
 
 export function recordRejection({ status }: DriverTransition, { details }: ApiError): void {
-  if (details?.currentStatus !== 'cancelled_passenger')
+  if (details?.currentStatus !== 'cancelled_passenger') {
     useRejectionStore.setState({ reason: 'trip_changed' });
-  else
+  } else {
     useRejectionStore.setState({
       reason: status === 'arrived' ? 'cancelled' : 'cancelled_after_start',
     });
+  }
 }
 
 export function clearRejection(): void {

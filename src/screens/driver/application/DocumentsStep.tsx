@@ -15,8 +15,9 @@ export function DocumentsStep({ navigation }: ScreenProps<'ApplicationDocuments'
 
   function continueToReview(application: Application): void {
     setIsValidated(true);
-    if (SUPPORTING_DOCUMENT_KINDS.every((kind) => findDocumentUrl(application, kind)))
+    if (SUPPORTING_DOCUMENT_KINDS.every((kind) => findDocumentUrl(application, kind))) {
       navigation.navigate('ApplicationReview');
+    }
     // The card that lacks its photo may be scrolled out of view.
     else showToast(t('errors.document_missing'), 'error');
   }

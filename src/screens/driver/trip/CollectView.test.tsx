@@ -22,8 +22,9 @@ async function renderCompletedTrip(overrides = {}) {
 async function endTripOffline() {
   const trip = buildDriverTrip({ status: 'in_progress' });
   useFakeLocationStore.setState({ location: DROPOFF_LOCATION });
-  for (const resource of ['pings', 'transitions'])
+  for (const resource of ['pings', 'transitions']) {
     stubFailure(`POST /trips/trip-1/${resource}`, createNetworkError());
+  }
   await renderApp({ account: buildDriver(), trip });
   await pressControl('End trip');
   return async () => {

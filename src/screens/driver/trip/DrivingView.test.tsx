@@ -26,8 +26,9 @@ async function renderTrip(overrides = {}, driverOverrides = {}) {
 }
 
 async function renderTripOffline(overrides = {}) {
-  for (const resource of ['pings', 'transitions'])
+  for (const resource of ['pings', 'transitions']) {
     stubFailure(`POST /trips/trip-1/${resource}`, createNetworkError());
+  }
   await renderApp({ account: buildDriver(), trip: buildDriverTrip(overrides) });
   await screen.findByText('No connection. We will keep trying.');
 }

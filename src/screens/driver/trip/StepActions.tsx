@@ -32,8 +32,9 @@ export function StepActions({ trip }: { trip: Trip }): ReactElement {
   }
 
   function getStepAction(): ActionProps {
-    if (trip.status === 'accepted')
+    if (trip.status === 'accepted') {
       return { label: t('driver.arrive'), onPress: () => markArrived(trip, locationService) };
+    }
     if (trip.status === 'in_progress') return { label: t('driver.end'), onPress: endOrConfirm };
     if (!trip.requiresStartPin) return { label: t('driver.start'), onPress: () => startTrip(trip) };
     return {

@@ -17,12 +17,13 @@ interface EstimateSummaryProps {
 
 export function EstimateSummary({ label, query }: EstimateSummaryProps): ReactElement {
   const { t } = useTranslation();
-  if (!query.data)
+  if (!query.data) {
     return query.isError ? (
       <ErrorBanner error={query.error} onRetry={query.refetch} />
     ) : (
       <Skeleton heights={[52]} />
     );
+  }
   const { fareMxn, distanceMeters, durationSeconds } = query.data;
   return (
     <View accessible className="flex-row items-center gap-3">

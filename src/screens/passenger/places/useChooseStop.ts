@@ -15,19 +15,22 @@ export function useChooseStop({ target, stops }: PlaceRequest): (stop: Stop) => 
 
   function continueBooking({ pickup, dropoff }: Partial<BookingStops>): void {
     if (pickup && dropoff) navigation.navigate('Estimate', { pickup, dropoff }, { pop: true });
-    else
+    else {
       navigation.navigate(
         'Search',
         { target: pickup ? 'dropoff' : 'pickup', stops: { pickup, dropoff } },
         { pop: true },
       );
+    }
   }
 
   return async (stop) => {
-    if (target === 'pickup' || target === 'dropoff')
+    if (target === 'pickup' || target === 'dropoff') {
       return continueBooking({ ...stops, [target]: stop });
-    if (target === 'newDestination')
+    }
+    if (target === 'newDestination') {
       return navigation.navigate('NewDestination', { dropoff: stop });
+    }
     if (target === 'other') return navigation.navigate('NamePlace', { stop });
     setPlaceShortcuts(await savePlace({ kind: target, stop }));
     showToast(t('passenger.places.saved'));
