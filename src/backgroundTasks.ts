@@ -1,6 +1,7 @@
 // Imported by the phone entries. When the system starts the app without a screen, only this runs.
 import { defineLocationTask, expoLocationService } from './services/expoLocationService';
 import { expoNotificationService } from './services/expoNotificationService';
+import { useConnectionStore } from './store/connection';
 import { subscribeToDriverAlerts } from './store/driverAlerts';
 import { getDriverTrip } from './store/driving';
 import { waitUntilHydrated } from './store/persistence';
@@ -12,7 +13,7 @@ import { useTripStore } from './store/trip';
 subscribeToDriverAlerts(expoNotificationService);
 
 defineLocationTask(async (fixes) => {
-  await waitUntilHydrated(useSessionStore, useSettingsStore, useTripStore);
+  await waitUntilHydrated(useConnectionStore, useSessionStore, useSettingsStore, useTripStore);
   await recordFixes(fixes);
   if (!requiresTracking(useSessionStore.getState().account, getDriverTrip())) {
     await expoLocationService.stopTracking();

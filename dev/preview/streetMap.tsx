@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { apiClient } from '../../src/api/client';
 import { plainMap, PlainMapView } from '../../src/components/map/PlainMap';
 import {

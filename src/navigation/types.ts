@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Account, Trip } from '../api/types';
 import type { AccountParams } from './accountScreens';
 import type { AuthParams } from './AuthNavigator';
 import type { ContactParams } from './contactScreens';

@@ -10,7 +10,7 @@ export interface LocationFix {
   /** Degrees clockwise from north, or null when unknown. */
   heading: number | null;
   mocked: boolean;
-  /** Milliseconds since the epoch, on the phone's clock. */
+  /** Milliseconds since the epoch, on the phone's clock or, on Android, in GPS time. */
   timestamp: number;
 }
 

@@ -15,7 +15,6 @@ import type {
 const TASK_NAME = 'driver-location';
 const FIX_INTERVAL_MS = RULES.tripPingIntervalSeconds * 1000;
 const HEARTBEAT_TIMEOUT_MS = 15_000;
-const MAX_DELIVERY_DELAY_MS = 15_000;
 
 type FixHandler = (fixes: LocationFix[]) => Promise<void>;
 
@@ -31,30 +30,9 @@ function toPermission({
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
-/**
- * Returns the locations' clock minus the phone's. Android can stamp a fix with GPS time, and its
- * newest fix is always recent, so a larger difference than a delivery's delay is a clock offset.
- */
-function getClockOffsetMs(locations: Location.LocationObject[]): number {
-  if (Platform.OS !== 'android') return 0;
-  const offsetMs = Math.max(...locations.map(({ timestamp }) => timestamp)) - Date.now();
-  return Math.abs(offsetMs) > MAX_DELIVERY_DELAY_MS ? offsetMs : 0;
-}
-
-function toFix(
-  location: Location.LocationObject,
-  clockOffsetMs = getClockOffsetMs([location]),
-): LocationFix {
-  const { coords, mocked = false } = location;
-  const timestamp = location.timestamp - clockOffsetMs;
+function toFix({ coords, mocked = false, timestamp }: Location.LocationObject): LocationFix {
   const heading = coords.heading !== null && coords.heading >= 0 ? coords.heading : null;
   return { location: { lat: coords.latitude, lng: coords.longitude }, heading, mocked, timestamp };
-}
-
-/** One offset serves the whole batch, which preserves the intervals between its fixes. */
-function toFixes(locations: Location.LocationObject[]): LocationFix[] {
-  const clockOffsetMs = getClockOffsetMs(locations);
-  return locations.map((location) => toFix(location, clockOffsetMs));
 }
 
 async function getCurrentFix(): Promise<LocationFix> {
@@ -99,7 +77,7 @@ export function defineLocationTask(handler: FixHandler): void {
     TASK_NAME,
     async ({ data }) => {
       if (heartbeatTimer && data?.locations) restartHeartbeat();
-      await handler(toFixes(data?.locations ?? []));
+      await handler(data?.locations?.map(toFix) ?? []);
     },
   );
 }

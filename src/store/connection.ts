@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { createPersistOptions } from './persistence';
 
 interface ConnectionState {
   /** False while the phone has no network or the last request did not reach the server. */
@@ -8,10 +10,13 @@ interface ConnectionState {
   clockOffsetMs: number;
 }
 
-export const useConnectionStore = create<ConnectionState>(() => ({
-  isConnected: true,
-  clockOffsetMs: 0,
-}));
+/** The offset is stored for the location task, which can start before any response has arrived. */
+export const useConnectionStore = create<ConnectionState>()(
+  persist<ConnectionState, [], [], Pick<ConnectionState, 'clockOffsetMs'>>(
+    () => ({ isConnected: true, clockOffsetMs: 0 }),
+    { ...createPersistOptions('clock'), partialize: ({ clockOffsetMs }) => ({ clockOffsetMs }) },
+  ),
+);
 
 export function useIsConnected(): boolean {
   return useConnectionStore((state) => state.isConnected);

@@ -10,13 +10,13 @@ import { getDistanceMeters } from '../utils/geometry';
 import { isActiveStatus } from '../utils/tripStatus';
 import { synchronizeClock } from './connection';
 import { getDriverTrip, loadQueue, replayQueue } from './driving';
+import { MAX_FUTURE_MS, selectUsableFixes } from './fixes';
 import { refreshLiveState } from './liveState';
 import { applyOffer, closeOffer, useOfferStore } from './offer';
 import { onSessionEnd, setAccount, useSessionStore } from './session';
 
 /** A fix that arrives slightly early still counts, or the interval would double. */
 const INTERVAL_TOLERANCE_MS = 500;
-const MAX_FUTURE_MS = 30_000;
 const DESTINATION_STAY_MS = 60_000;
 
 interface TrackingState {
@@ -44,13 +44,6 @@ export const useTrackingStore = create<TrackingState>(() => ({
 export function requiresTracking(account: Account | null, trip: Trip | null): boolean {
   if (!account?.driver) return false;
   return account.driver.online || (trip !== null && isActiveStatus(trip.status));
-}
-
-/** The server discards the other fixes too. Here they would also displace a good one. */
-export function isUsableFix({ location, mocked, timestamp }: LocationFix): boolean {
-  const isNullIsland = Math.abs(location.lat) < 0.01 && Math.abs(location.lng) < 0.01;
-  const isOnEarth = Math.abs(location.lat) <= 90 && Math.abs(location.lng) <= 180;
-  return isOnEarth && !isNullIsland && !mocked && timestamp <= Date.now() + MAX_FUTURE_MS;
 }
 
 /** A `previousAt` in the future means that the phone's clock was set back. */
@@ -128,9 +121,7 @@ export async function recordFixes(fixes: LocationFix[]): Promise<void> {
   const queue = await loadQueue();
   if (!queue) return;
   const trip = getDriverTrip();
-  const usableFixes = fixes
-    .filter(isUsableFix)
-    .sort((first, second) => first.timestamp - second.timestamp);
+  const usableFixes = selectUsableFixes(fixes);
   useTrackingStore.setState({ isMocked: fixes.some((fix) => fix.mocked) });
   for (const fix of usableFixes) storeFix(fix, trip);
 

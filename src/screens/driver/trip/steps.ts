@@ -5,7 +5,8 @@ import type { Coordinates, Trip } from '../../../api/types';
 import { showToast } from '../../../hooks/useAsyncAction';
 import type { LocationService } from '../../../services/LocationService';
 import { queueTransition } from '../../../store/driving';
-import { isUsableFix, useTrackingStore } from '../../../store/tracking';
+import { selectUsableFixes } from '../../../store/fixes';
+import { useTrackingStore } from '../../../store/tracking';
 import { getDistanceMeters } from '../../../utils/geometry';
 import { resolveWithin } from '../../../utils/resolveWithin';
 
@@ -17,7 +18,7 @@ export async function findCurrentLocation(
   locationService: LocationService,
 ): Promise<Coordinates | null> {
   const currentFix = await resolveWithin(locationService.getCurrentFix(), FIX_TIMEOUT_MS);
-  if (currentFix && isUsableFix(currentFix)) return currentFix.location;
+  if (currentFix && selectUsableFixes([currentFix]).length > 0) return currentFix.location;
   const { fix } = useTrackingStore.getState();
   return fix && Date.now() - fix.timestamp <= MAX_FIX_AGE_MS ? fix.location : null;
 }
