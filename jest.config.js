@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // Restarts a worker before it outgrows a small machine.
+  workerIdleMemoryLimit: '1500MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

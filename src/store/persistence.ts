@@ -23,7 +23,9 @@ const jsonStorage: StateStorage = {
 };
 
 /** Options for zustand's `persist`. Raise `version`, with a `migrate`, when the stored shape changes. */
-export function createPersistOptions<State>(storeName: string): PersistOptions<State> {
+export function createPersistOptions<State>(
+  storeName: string,
+): Pick<PersistOptions<State>, 'name' | 'version' | 'storage'> {
   return {
     name: `parejo.${storeName}`,
     version: 1,
