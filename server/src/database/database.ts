@@ -10,7 +10,7 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 /** Shorter than the app's 10 s request timeout. */
 const WAIT_TIMEOUT_MS = 8000;
 
-/** One connection each for session lookups, trip pings, idle pings and events. */
+/** Sessions, trip pings, idle pings and events each run one statement at a time. */
 const RESERVED_POOL_SIZE = 4;
 
 export const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5000, keepAlive: true };
@@ -23,7 +23,7 @@ export interface Database extends Models {
     bind?: Record<string, unknown>,
     transaction?: Transaction,
   ): Promise<Row[]>;
-  /** Runs a batched lookup or write by key on reserved connections, which no other query delays. */
+  /** Runs a frequent lookup or write by key, without Sequelize's overhead, on reserved connections. */
   queryPrepared<Row extends object>(statement: {
     name: string;
     text: string;

@@ -15,7 +15,7 @@ const CHANNEL = 'parejo_events';
 const CHUNK_PATTERN = /[^]{1,1900}/gu;
 /** The sender's id, the chunk's number, the batch's chunk count, then the chunk. */
 const PAYLOAD_PATTERN = /^\S+ (\d+) (\d+) (.+)$/s;
-const FLUSH_DELAY_MS = 5;
+const FLUSH_DELAY_MS = 15;
 const RETRY_DELAY_MS = 500;
 const CONNECTION_CHECK_INTERVAL_MS = 5000;
 

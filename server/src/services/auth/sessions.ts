@@ -11,6 +11,8 @@ export interface SessionUser {
   sessionId: string;
 }
 
+const LOOKUP_INTERVAL_MS = 3;
+
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
@@ -27,7 +29,7 @@ const getSessionLoader = defineInstanceState(({ database }) =>
     });
     const usersByTokenHash = new Map(users.map((user) => [user.sessionId, user]));
     return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
-  }),
+  }, LOOKUP_INTERVAL_MS),
 );
 
 export function findSessionUser(context: Context, token: string): Promise<SessionUser | null> {

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import type { Fix } from './position.js';
 
 /** Under load this many milliseconds of pings share a statement and a commit. */
-export const PING_BATCH_INTERVAL_MS = 10;
+export const PING_BATCH_INTERVAL_MS = 20;
 
 export interface DriverMove {
   driverId: string;

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.js';
+import { fromPostgresPoint, type PostgresPoint } from '../../database/models/columns.js';
 import type { Leg, Trip } from '../../database/models/Trip.js';
 import { decodePolyline, type Coordinates } from '../../geo/coordinates.js';
 import {
@@ -57,14 +58,14 @@ export async function findDriverPosition(
   trip: Trip,
 ): Promise<DriverPosition | null> {
   if (!trip.driverId || !isActiveStatus(trip.status)) return null;
-  const profile = await database.DriverProfile.findByPk(trip.driverId, {
-    attributes: ['lastLocation', 'lastHeading', 'lastSeenAt'],
+  const [row] = await database.queryPrepared<Omit<Fix, 'location'> & { location: PostgresPoint }>({
+    name: 'findDriverFix',
+    text: `SELECT last_location AS location, last_heading AS heading, last_seen_at AS "recordedAt"
+           FROM driver_profiles
+           WHERE user_id = $1 AND last_location IS NOT NULL AND last_seen_at IS NOT NULL`,
+    values: [trip.driverId],
   });
-  if (!profile?.lastLocation || !profile.lastSeenAt) return null;
-  const fix = {
-    location: profile.lastLocation,
-    heading: profile.lastHeading,
-    recordedAt: profile.lastSeenAt,
-  };
+  if (!row) return null;
+  const fix = { ...row, location: fromPostgresPoint(row.location) };
   return serializePosition(fix, trip.leg && getLegProgress(trip.leg, fix.location, fix.heading));
 }
