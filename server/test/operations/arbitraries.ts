@@ -23,7 +23,8 @@ export const junkValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
 );
 
-function createStringArbitrary(schema, ids) {
+function createStringArbitrary(schema, ids, name) {
+  if (name === 'estimateId') return fc.constantFrom(...ids);
   if (schema.format === 'uuid') {
     const realId = fc.constantFrom(...ids);
     const upperCaseId = realId.map((id) => id.toUpperCase());
@@ -84,7 +85,7 @@ function createValidArbitrary(schema, ids, name) {
     case 'array':
       return fc.array(createChild(schema.items), { minLength: schema.minItems, maxLength: 3 });
     case 'string':
-      return createStringArbitrary(schema, ids);
+      return createStringArbitrary(schema, ids, name);
     case 'number':
     case 'integer':
       return createNumberArbitrary(schema, name);
