@@ -15,6 +15,7 @@ export default defineConfig(
   { ignores: ['dist', 'data', 'watcher/dist'] },
   eslint.configs.recommended,
   typescript.configs.recommended,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['src/**/*.ts', 'dev/**/*.ts', 'benchmarks/**/*.ts', 'watcher/**/*.ts'],
     rules: {

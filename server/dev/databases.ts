@@ -26,8 +26,9 @@ async function withMaintenanceDatabase(
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   return withMaintenanceDatabase(databaseUrl, async (database, name, quotedName) => {
     const rows = await database.query('SELECT FROM pg_database WHERE datname = $name', { name });
-    if (rows.length === 0)
+    if (rows.length === 0) {
       await database.query(`CREATE DATABASE ${quotedName} TEMPLATE template0 ENCODING 'UTF8'`);
+    }
   });
 }
 

@@ -21,8 +21,9 @@ export async function ensureRoadData(
     versions.length > 0 &&
     existsSync(sourceMarkerFile) &&
     (await readFile(sourceMarkerFile, 'utf8')) === source
-  )
+  ) {
     return;
+  }
 
   await mkdir(roadDataDirectory, { recursive: true });
   const pbfFile = roadDataFile || join(roadDataDirectory, 'demo-city.osm.pbf');

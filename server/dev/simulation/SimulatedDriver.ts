@@ -28,11 +28,12 @@ export class SimulatedDriver {
   relocate(center: Coordinates): void {
     this.center = center;
     this.cruiseTarget = null;
-    if (!this.isOnTrip)
+    if (!this.isOnTrip) {
       this.car = new SimulatedCar(
         this.context.router,
         getRandomPoint(center, CRUISE_RADIUS_METERS),
       );
+    }
   }
 
   async setOnline(online: boolean): Promise<void> {
@@ -45,8 +46,9 @@ export class SimulatedDriver {
     if (trip) return this.advanceTrip(trip, elapsedSeconds);
     await this.cruise(elapsedSeconds);
     if (offer && !acceptsOffers) await this.callApi('POST', `/offers/${offer.id}/decline`);
-    else if (offer && this.getSecondsSince(offer.sentAt) >= ANSWER_DELAY_SECONDS)
+    else if (offer && this.getSecondsSince(offer.sentAt) >= ANSWER_DELAY_SECONDS) {
       await this.callApi('POST', `/offers/${offer.id}/accept`);
+    }
   }
 
   private getSecondsSince(timestamp: string): number {

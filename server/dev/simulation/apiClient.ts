@@ -17,8 +17,9 @@ export async function createApiClient(
       headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
       body: body && JSON.stringify(body),
     });
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+    }
     return (await response.json()) as Body;
   };
 }

@@ -9,8 +9,9 @@ runCommand(async () => {
     allowPositionals: true,
     options: { name: { type: 'string' } },
   });
-  if (positionals.length === 0)
+  if (positionals.length === 0) {
     throw new Error('Usage: npm run agent:create -- PHONE [--name "FULL NAME"]');
+  }
   const dependencies = createDependencies(loadSettings());
   await migrateDatabase(dependencies.database);
   // The shell splits a number that is typed with spaces into several arguments.

@@ -41,12 +41,15 @@ export function requireRoles(
     security: [{ bearer: [] }],
     async middleware(c, next) {
       const user = c.get('sessionUser');
-      if (!user)
+      if (!user) {
         throw new UnauthorizedError('unauthenticated', 'Bearer token is missing or unknown');
-      if (!roles.includes(user.role))
+      }
+      if (!roles.includes(user.role)) {
         throw new ForbiddenError('forbidden', `Role ${user.role} may not call this route`);
-      if (user.status === 'suspended' && !allowSuspended)
+      }
+      if (user.status === 'suspended' && !allowSuspended) {
         throw new ForbiddenError('account_suspended', 'User status is suspended');
+      }
       c.set('user', user);
       await next();
     },

@@ -30,8 +30,9 @@ function readBodyText(request: IncomingMessage): Promise<string> {
     const rejectAsAborted = (): void =>
       reject(new ValidationError('invalid_request', 'The connection closed before the body ended'));
     if (request.destroyed) return rejectAsAborted();
-    if (Number(request.headers['content-length']) > LIMITS.maxJsonBodyBytes)
+    if (Number(request.headers['content-length']) > LIMITS.maxJsonBodyBytes) {
       return reject(createBodyTooLargeError());
+    }
     const chunks: Buffer[] = [];
     let byteCount = 0;
     request.on('data', (chunk: Buffer) => {

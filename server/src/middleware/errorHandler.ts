@@ -12,8 +12,9 @@ class InternalError extends AppError {
 
 function toAppError(error: Error, c: RequestContext<AppEnvironment>): AppError {
   if (error instanceof AppError) return error;
-  if (error instanceof HTTPException && error.status < 500)
+  if (error instanceof HTTPException && error.status < 500) {
     return new ValidationError('invalid_request', error.message);
+  }
   const { context, requestId } = c.var;
   if (isDatabaseUnavailable(error)) {
     context.logger.warn({ err: error, requestId }, 'Database is unavailable');

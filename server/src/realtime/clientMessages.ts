@@ -11,8 +11,9 @@ export async function handleClientMessage(
   message: ClientMessage,
   reply: (event: ServerEvent) => void,
 ): Promise<void> {
-  if (message.type === 'heartbeat')
+  if (message.type === 'heartbeat') {
     reply({ type: 'heartbeat', serverTime: context.clock.now().toISOString() });
+  }
   if (message.type === 'call.signal') {
     try {
       await forwardCallSignal(context, user.id, message);

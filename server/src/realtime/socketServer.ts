@@ -42,8 +42,9 @@ export function attachSocketServer(context: Context, httpServer: Server): { clos
   /** The oldest sockets make way, because a phone that changes networks leaves dead ones behind. */
   function closeExcessConnections(userId: string): void {
     const oldestFirst = [...(connectionsByRecipient.get(userId)?.keys() ?? [])];
-    for (const connection of oldestFirst.slice(0, -LIMITS.maxSocketsPerUser))
+    for (const connection of oldestFirst.slice(0, -LIMITS.maxSocketsPerUser)) {
       connection.close('too_many_sockets');
+    }
   }
 
   async function authenticateConnection(
@@ -91,8 +92,9 @@ export function attachSocketServer(context: Context, httpServer: Server): { clos
   context.events.subscribe((recipient, event) => {
     connectionsByRecipient.get(recipient)?.forEach((user, connection) => {
       if (event.type !== 'session.ended') connection.send(event);
-      else if (event.sessionId === null || event.sessionId === user.sessionId)
+      else if (event.sessionId === null || event.sessionId === user.sessionId) {
         connection.close('unauthenticated');
+      }
     });
   });
 

@@ -32,8 +32,9 @@ healthRoutes.openapi(
   async (c) => {
     const { database, events } = c.var.context;
     await database.query('SELECT 1');
-    if (!events.isConnected())
+    if (!events.isConnected()) {
       throw new UnavailableError('service_unavailable', 'The event listener is disconnected');
+    }
     return c.body(null, 204);
   },
 );
@@ -43,8 +44,9 @@ healthRoutes.get('/metrics', async (c) => {
   const { context } = c.var;
   const expectedToken = context.settings.METRICS_TOKEN;
   if (!expectedToken) throw new NotFoundError('Route');
-  if (!(await timingSafeEqual(expectedToken, getBearerToken(c) ?? '')))
+  if (!(await timingSafeEqual(expectedToken, getBearerToken(c) ?? ''))) {
     throw new UnauthorizedError('unauthenticated', 'Bearer token is not METRICS_TOKEN');
+  }
   const { registry } = getMetrics(context);
   return c.body(await registry.metrics(), 200, { 'Content-Type': registry.contentType });
 });

@@ -23,8 +23,9 @@ export async function enforceRequestRate(
 ): Promise<void> {
   const limiter = getRateLimiters(context)[limitName];
   const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
-  if (consumedPoints > limiter.points)
+  if (consumedPoints > limiter.points) {
     throw new RateLimitError(limitName, Math.ceil(msBeforeNext / 1000));
+  }
 }
 
 /** Returns the client's IP address. Only the entries that trusted proxies appended are believed. */

@@ -42,8 +42,9 @@ async function findMismatches(operations, getClient, code, isExpected) {
   const mismatches = [];
   for (const operation of operations) {
     const outcome = await callOperation(await getClient(), operation);
-    if ((outcome === code) !== isExpected(operation))
+    if ((outcome === code) !== isExpected(operation)) {
       mismatches.push(`${operation.operationId}: ${outcome}`);
+    }
   }
   return mismatches;
 }

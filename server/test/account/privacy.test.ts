@@ -38,8 +38,9 @@ function recordResponses(t) {
 
 async function readTripRoutes(client, tripId) {
   const tripPaths = ['', '/ratings', '/reports'].map((end) => `/trips/${tripId}${end}`);
-  for (const path of [...tripPaths, '/me', '/me/live', '/me/reports', '/me/export', '/trips'])
+  for (const path of [...tripPaths, '/me', '/me/live', '/me/reports', '/me/export', '/trips']) {
     await expectSuccess(client.get(path));
+  }
 }
 
 async function contactAndShare(client, tripId) {
@@ -75,8 +76,9 @@ async function rideWithEveryFeature(passenger, driver, sockets) {
   for (const client of [passenger, driver]) await readTripRoutes(client, tripId);
   await expectSuccess(driver.get('/driver/earnings/trips?period=month'));
   await expectSuccess(driver.get('/driver/earnings/export'));
-  for (const socket of [sockets.passenger, sockets.driver])
+  for (const socket of [sockets.passenger, sockets.driver]) {
     await socket.waitForEvent('trip.updated', ({ trip }) => trip.paymentStatus === 'collected');
+  }
 }
 
 test("no response or event of a whole ride holds the other party's phone number", async (t) => {
@@ -107,8 +109,9 @@ test("shows colonias and no addresses in a driver's history and trip detail", as
   const { items } = await expectSuccess(driver.get('/trips'));
 
   for (const trip of [items[0], await getTrip(driver, tripId)]) {
-    for (const { address, area } of [trip.pickup, trip.dropoff])
+    for (const { address, area } of [trip.pickup, trip.dropoff]) {
       assert.deepEqual({ address, area }, { address: null, area: 'Roma Norte' });
+    }
   }
 });
 

@@ -122,8 +122,9 @@ test('refuses a sixth code for one phone within an hour', async () => {
 });
 
 test('refuses the 61st code for one client address within an hour', async () => {
-  for (let index = 0; index < 60; index++)
+  for (let index = 0; index < 60; index++) {
     await expectSuccess(requestCode(`55123400${String(index).padStart(2, '0')}`));
+  }
 
   await expectRefusal(requestCode(), 429, 'rate_limited');
 });

@@ -128,12 +128,13 @@ test("shows a trip's chat in the order sent", async () => {
     { senderId: passenger.id, text: 'Ya bajo' },
     { senderId: driver.id, text: 'Te espero' },
   ];
-  for (const message of messages)
+  for (const message of messages) {
     await server.context.database.ChatMessage.create({
       ...message,
       tripId,
       createdAt: server.clock.now(),
     });
+  }
 
   const trip = await expectSuccess((await createAgent(server)).get(`/support/trips/${tripId}`));
 

@@ -41,8 +41,9 @@ test('lists a message for its recipient as unread', async () => {
 test('lists messages with equal timestamps in the order they were stored', async () => {
   const { passenger, driver, tripId } = await createAcceptedRide(server);
   const texts = ['1', '2', '3', '4', '5', '6'];
-  for (const [index, text] of texts.entries())
+  for (const [index, text] of texts.entries()) {
     await postMessage(index % 2 ? passenger : driver, tripId, text);
+  }
 
   const messages = await listMessages(driver, tripId);
 

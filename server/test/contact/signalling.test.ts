@@ -80,8 +80,9 @@ test("keeps the sender's address out of every forwarded signal", async () => {
       kind: 'candidate',
       candidate: `candidate:1 1 udp 5 203.0.113.10 49200 typ relay raddr ${PHONE_ADDRESS} rport 5000`,
     },
-  ])
+  ]) {
     await passengerSocket.sendSignal(signal);
+  }
 
   const signals = await driverSocket.listSignals();
   assert.deepEqual(signals.map(({ kind }) => kind).sort(), [

@@ -68,12 +68,13 @@ test('refuses a start without the required PIN', async () => {
 
 test('refuses even the correct PIN after five incorrect ones', async () => {
   const { postTransition, startPin, incorrectPin } = await createRideWithPin();
-  for (let attemptCount = 0; attemptCount < 5; attemptCount++)
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
     await expectRefusal(
       postTransition('in_progress', { startPin: incorrectPin }),
       422,
       'start_pin_incorrect',
     );
+  }
 
   await expectRefusal(postTransition('in_progress', { startPin }), 422, 'start_pin_locked');
 });

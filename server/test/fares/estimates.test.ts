@@ -5,7 +5,7 @@ import { addSeconds } from '../../src/config/clock.js';
 import { offsetCoordinates } from '../../src/geo/coordinates.js';
 import { MIN_TRIPS_PER_HOUR } from '../../src/geo/travelTimeFactors.js';
 import { createEstimate } from '../../src/services/places/estimates.js';
-import { expectRefusal, expectSuccess } from '../support/clients.js';
+import { expectRefusal } from '../support/clients.js';
 import { createPassenger, DROPOFF, PICKUP } from '../support/rides.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 

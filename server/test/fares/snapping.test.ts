@@ -26,8 +26,9 @@ const ISLAND_ENDS = [getGridCoordinates(0, 50), getGridCoordinates(4, 50)];
 async function createRouter() {
   const { context } = server;
   const city = generateCity();
-  for (const point of ISLAND_ENDS)
+  for (const point of ISLAND_ENDS) {
     city.nodes.push({ ...point, id: city.nodes.at(-1).id + 1, tags: {} });
+  }
   for (const { ends, tags } of [
     ...NO_STOPPING_ROADS,
     { ends: ISLAND_ENDS, tags: { highway: 'residential' } },

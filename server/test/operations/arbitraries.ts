@@ -65,15 +65,17 @@ function createNumberArbitrary(schema, name) {
 
 function createValidArbitrary(schema, ids, name) {
   const createChild = (child, childName = name) => createArbitrary(child, ids, childName);
-  if (schema.$ref)
+  if (schema.$ref) {
     return createValidArbitrary(
       DOCUMENT.components.schemas[schema.$ref.split('/').at(-1)],
       ids,
       name,
     );
+  }
   const alternatives = schema.oneOf ?? schema.anyOf ?? schema.allOf;
-  if (alternatives)
+  if (alternatives) {
     return fc.oneof(...alternatives.map((child) => createValidArbitrary(child, ids, name)));
+  }
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if ('const' in schema) return fc.constant(schema.const);
   switch ([schema.type].flat()[0]) {

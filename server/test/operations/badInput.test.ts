@@ -87,8 +87,9 @@ function encodeUrlPart(value) {
 function createBodyArbitrary({ requestBody }, ids) {
   if (!requestBody) return fc.constant({});
   const jsonSchema = requestBody.content['application/json']?.schema;
-  if (jsonSchema)
+  if (jsonSchema) {
     return createJsonArbitrary(jsonSchema, ids).map((body) => ({ body, type: 'application/json' }));
+  }
   const files = [IMAGE, IMAGE.subarray(0, 40), ''].map((content) => new Blob([content]));
   return fc.oneof(
     fc.constantFrom(...files, 'text').map((file) => {

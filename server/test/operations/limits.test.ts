@@ -52,8 +52,9 @@ async function startEstimates(count) {
   const estimates = [];
   while (estimates.length < count) {
     const passenger = await createPassenger(server);
-    for (let index = 0; index < ACCOUNT_LIMIT && estimates.length < count; index++)
+    for (let index = 0; index < ACCOUNT_LIMIT && estimates.length < count; index++) {
       estimates.push(passenger.post('/estimates', { pickup: PICKUP, dropoff: DROPOFF }));
+    }
   }
   return estimates;
 }

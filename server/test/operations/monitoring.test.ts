@@ -26,8 +26,9 @@ function findLogEntry(message) {
 
 function assertLogOmits(...secrets) {
   assert.ok(logLines.length > 0);
-  for (const secret of secrets)
+  for (const secret of secrets) {
     assert.doesNotMatch(logLines.join(''), new RegExp(`(?<![\\da-f])${secret}(?![\\da-f])`));
+  }
 }
 
 test('logs a request with the id that its response carries', async () => {
@@ -63,8 +64,9 @@ test('logs no path, query or header of a request', async () => {
   const shareToken = 'S'.repeat(32);
   const headers = { 'X-Share-Token': shareToken, 'X-Request-Id': NATIONAL_NUMBER };
 
-  for (const path of ['/shared-trip', `/watch/${shareToken}`, `/me?phone=${NATIONAL_NUMBER}`])
+  for (const path of ['/shared-trip', `/watch/${shareToken}`, `/me?phone=${NATIONAL_NUMBER}`]) {
     await createClient(server).send('GET', path, undefined, headers);
+  }
 
   assertLogOmits(shareToken, NATIONAL_NUMBER);
 });

@@ -65,8 +65,9 @@ test('does not tell a man whether women drivers are near', async () => {
 
 test('refuses an eleventh question about women drivers', async () => {
   const passenger = await createPassenger(server);
-  for (let index = 0; index < 10; index++)
+  for (let index = 0; index < 10; index++) {
     await expectSuccess(passenger.get(`/nearby/women-drivers?${QUERY}`));
+  }
 
   await expectRefusal(passenger.get(`/nearby/women-drivers?${QUERY}`), 429, 'rate_limited');
 });

@@ -31,8 +31,9 @@ test('keeps names, phone numbers and the report text out of the mail', async () 
   await expectSuccess(submitReport(passenger, tripId, { category: 'safety', text: 'Privado' }));
 
   const mail = JSON.stringify(await getSentMails());
-  for (const secret of ['Lucía', 'Jorge', 'Privado', passenger.phone, driver.phone])
+  for (const secret of ['Lucía', 'Jorge', 'Privado', passenger.phone, driver.phone]) {
     assert.ok(!mail.includes(secret.replace('+52', '')), secret);
+  }
 });
 
 test('sends one mail for a retried report', async () => {

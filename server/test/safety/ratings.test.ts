@@ -35,8 +35,9 @@ test('acceptance 10: 0 stars is rejected, 5 stars is saved, and a second rating 
 test('rejects stars that are not a whole number from 1 to 5', async () => {
   const { passenger, tripId } = await createCompletedRide(server);
 
-  for (const stars of [6, 4.5, -1, '5', null])
+  for (const stars of [6, 4.5, -1, '5', null]) {
     await expectRefusal(rateTrip(passenger, tripId, stars), 400, 'invalid_request');
+  }
 });
 
 test('accepts a comment of 500 characters but not of 501', async () => {

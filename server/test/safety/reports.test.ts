@@ -65,8 +65,9 @@ test('makes one report of concurrent sends with the same requestKey', async () =
 test('accepts text of 1 to 1,000 characters', async () => {
   const { passenger, tripId } = await createStartedRide(server);
 
-  for (const text of ['  ', 'a'.repeat(1001)])
+  for (const text of ['  ', 'a'.repeat(1001)]) {
     await expectRefusal(submitReport(passenger, tripId, { text }), 400, 'invalid_request');
+  }
   await expectSuccess(submitReport(passenger, tripId, { text: 'a'.repeat(1000) }));
 });
 
@@ -128,8 +129,9 @@ test('refreshes the console when a report opens', async () => {
 
 test("pages the account's reports without gaps when their times are equal", async () => {
   const { passenger, tripId } = await createStartedRide(server);
-  for (const text of ['a', 'b', 'c'])
+  for (const text of ['a', 'b', 'c']) {
     await expectSuccess(submitReport(passenger, tripId, { text }));
+  }
 
   const firstPage = await expectSuccess(passenger.get('/me/reports?limit=2'));
   const lastPage = await expectSuccess(passenger.get(`/me/reports?cursor=${firstPage.nextCursor}`));

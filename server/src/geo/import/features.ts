@@ -63,10 +63,11 @@ function getRoles({ type, tags }: OsmElement): FeatureRole[] {
   const roles: FeatureRole[] = [];
   const [name] = getNames(tags);
   const postcode = tags['addr:postcode']?.match(/\b\d{5}\b/)?.[0];
-  if (name && getAreaType(tags))
+  if (name && getAreaType(tags)) {
     roles.push({ category: 'area', groupKey: getTerms(name).join(' '), tags });
-  else if ((isLandmark(tags) || tags.area === 'yes') && getLandmarkNames(tags).length > 0)
+  } else if ((isLandmark(tags) || tags.area === 'yes') && getLandmarkNames(tags).length > 0) {
     roles.push({ category: 'landmark', tags });
+  }
   if (tags['addr:housenumber']) roles.push({ category: 'house', tags });
   if (postcode) roles.push({ category: 'postcode', groupKey: postcode, tags: { name: postcode } });
   return roles;
@@ -100,8 +101,9 @@ export async function stageFeatures(
       const roles = getRoles(element);
       if (type === 'node') await nodes.addRow({ id, lat: element.lat, lng: element.lon });
       // Any way but a plain building may turn out to outline a relation, and relations come last.
-      if (type === 'way' && (roles.length > 0 || !tags.building))
+      if (type === 'way' && (roles.length > 0 || !tags.building)) {
         await ways.addRow({ id, node_ids: element.refs });
+      }
       hasRoads ||= type === 'way' && getRoadImportance(tags) !== undefined;
       for (const role of roles) {
         await features.addRow({

@@ -166,8 +166,9 @@ function createArea(feature: Feature): IndexedPlace[] {
   const bounds = getBounds(ring ?? feature.lines.flat());
   const location = getCenter(bounds);
   const cornerMeters = getDistanceMeters(location, { lat: bounds.north, lng: bounds.east });
-  if (!feature.tags.place && ring && cornerMeters < MIN_COLONIA_OUTLINE_METERS)
+  if (!feature.tags.place && ring && cornerMeters < MIN_COLONIA_OUTLINE_METERS) {
     return createLandmarks([feature]);
+  }
   return [
     {
       kind: areaType.kind,

@@ -38,8 +38,9 @@ export async function checkExtract(pbfFile: string): Promise<number> {
     const { buffer } = await file.read(Buffer.alloc(SIGNATURE.length), {
       position: SIGNATURE_OFFSET,
     });
-    if (buffer.toString() !== SIGNATURE)
+    if (buffer.toString() !== SIGNATURE) {
       throw new Error(`${pbfFile} is not an OpenStreetMap PBF file (.osm.pbf)`);
+    }
     return stats.size;
   } finally {
     await file.close();

@@ -50,7 +50,8 @@ export async function deleteUnusedTiles(
     'SELECT id, previous_id FROM road_versions',
   );
   for (const name of await readdir(roadDataDirectory)) {
-    if (VERSION_ID.test(name) && name !== version?.id && name !== version?.previous_id)
+    if (VERSION_ID.test(name) && name !== version?.id && name !== version?.previous_id) {
       await rm(join(roadDataDirectory, name), { recursive: true, force: true, maxRetries: 3 });
+    }
   }
 }

@@ -44,8 +44,9 @@ function findCrossings(first: Candidate, second: Candidate): Projection[] {
   );
   const crossings = approaches.slice(0, 1);
   for (const approach of approaches) {
-    if (crossings.length === MAX_CROSSING_COUNT || approach.distanceMeters > MAX_EXACT_GAP_METERS)
+    if (crossings.length === MAX_CROSSING_COUNT || approach.distanceMeters > MAX_EXACT_GAP_METERS) {
       break;
+    }
     const isDistinct = crossings.every(
       ({ location }) =>
         getDistanceMeters(location, approach.location) > MIN_CROSSING_SPACING_METERS,

@@ -85,8 +85,9 @@ function findHouseNumbers(text: string, lotLabel: string): Interpretation[] {
     const label = `${match[0].toUpperCase()} ${lotLabel}`.trim();
     const houseNumber = { value: Number(match[1]), label };
     const [subject, remainder] = [getPhrase(before), getPhrase(after)];
-    if (subject.length === 0 && hasProperWord(remainder) && !/^ *de\b/.test(after))
+    if (subject.length === 0 && hasProperWord(remainder) && !/^ *de\b/.test(after)) {
       return { subject: remainder, houseNumber };
+    }
     if (subject.every(isTypeWord)) return [];
     return { subject, houseNumber, ...(remainder.length > 0 && { impliedLocality: remainder }) };
   });

@@ -184,7 +184,8 @@ export async function searchPlaces(
   }
 
   const places = await scoreAll(query.interpretations.filter((reading) => !reading.isGuess));
-  if (!places.some(({ score }) => score >= CONVINCING_SCORE))
+  if (!places.some(({ score }) => score >= CONVINCING_SCORE)) {
     places.push(...(await scoreAll(query.interpretations.filter((reading) => reading.isGuess))));
+  }
   return describeResults(search, selectResults(places));
 }

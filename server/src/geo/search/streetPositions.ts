@@ -62,8 +62,9 @@ function findOtherStretches(street: Candidate, center: Coordinates): Coordinates
   const stretches: Coordinates[] = [];
   for (const { vertex } of vertices) {
     if (stretches.length === MAX_STRETCH_COUNT) break;
-    if (stretches.every((other) => getDistanceMeters(other, vertex) >= STRETCH_SPACING_METERS))
+    if (stretches.every((other) => getDistanceMeters(other, vertex) >= STRETCH_SPACING_METERS)) {
       stretches.push(vertex);
+    }
   }
   return stretches;
 }
@@ -90,8 +91,9 @@ export function findStreetPositions(
     ),
   );
   const positions = [...housePositions, ...localityPositions.map((point) => toPosition(point))];
-  if (localityPositions.length > 0 || housePositions.some(({ bonus }) => bonus > STRETCH_PENALTY))
+  if (localityPositions.length > 0 || housePositions.some(({ bonus }) => bonus > STRETCH_PENALTY)) {
     return positions;
+  }
 
   const center = housePositions[0] ?? toPosition(street.location);
   if (number === null) return [center];

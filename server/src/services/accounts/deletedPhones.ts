@@ -50,8 +50,9 @@ export async function inheritRestrictions(
     transaction,
   );
   const { suspensionReason } = predecessor;
-  if (suspensionReason)
+  if (suspensionReason) {
     await user.update({ status: 'suspended', suspensionReason }, { transaction });
+  }
 }
 
 /** Returns the link of a deleted account, or undefined once retention has erased it. */

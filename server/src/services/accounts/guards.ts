@@ -15,8 +15,9 @@ export async function lockUser(
     rejectOnEmpty: true,
     transaction,
   });
-  if (user.status === 'deleted')
+  if (user.status === 'deleted') {
     throw new UnauthorizedError('unauthenticated', 'User status is deleted');
+  }
   return user;
 }
 
@@ -28,8 +29,10 @@ export async function assertNoActiveTrip(
 ): Promise<void> {
   const party = user.role === 'driver' ? 'driver' : 'passenger';
   // Accepting an offer locks the driver's profile, not the user.
-  if (party === 'driver')
+  if (party === 'driver') {
     await context.database.DriverProfile.findByPk(user.id, { lock: ROW_LOCK, transaction });
-  if (await findActiveTrip(context, user.id, party, transaction))
+  }
+  if (await findActiveTrip(context, user.id, party, transaction)) {
     throw new ConflictError('active_trip_exists', `The ${party} has an active trip`);
+  }
 }

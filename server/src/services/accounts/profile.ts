@@ -17,10 +17,12 @@ export async function updateAccount(
   await database.runTransaction(async (transaction) => {
     const user = await lockUser(context, userId, transaction);
     user.set(changes);
-    if (user.changed('startPinEnabled') && user.role !== 'passenger')
+    if (user.changed('startPinEnabled') && user.role !== 'passenger') {
       throw new ForbiddenError('forbidden', `Role ${user.role} has no startPinEnabled setting`);
-    if (user.changed('gender') && (await isGenderLocked(context, user, transaction)))
+    }
+    if (user.changed('gender') && (await isGenderLocked(context, user, transaction))) {
       throw new ForbiddenError('gender_locked', 'Only an agent changes gender after a request');
+    }
     if (user.changed('name') || user.changed('gender')) {
       await assertNoActiveTrip(context, user, transaction);
       await reopenApplicationReview(context, userId, transaction);

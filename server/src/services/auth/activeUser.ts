@@ -11,7 +11,8 @@ export async function lockActiveUser(
   transaction: Transaction,
 ): Promise<User> {
   const user = await lockUser(context, userId, transaction);
-  if (user.status === 'suspended')
+  if (user.status === 'suspended') {
     throw new ForbiddenError('account_suspended', 'User status is suspended');
+  }
   return user;
 }

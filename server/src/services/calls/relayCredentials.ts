@@ -9,8 +9,9 @@ import { getTripContact } from '../trips/contact.js';
 const CREDENTIAL_LIFETIME_SECONDS = 600;
 
 function getRelaySettings({ settings }: Context): { urls: string[]; secret: string } {
-  if (!settings.TURN_URL || !settings.TURN_SECRET)
+  if (!settings.TURN_URL || !settings.TURN_SECRET) {
     throw new ConflictError('relay_not_configured', 'TURN_URL and TURN_SECRET are not set');
+  }
   return {
     urls: settings.TURN_URL.split(',').map((url) => url.trim()),
     secret: settings.TURN_SECRET,

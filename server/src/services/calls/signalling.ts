@@ -32,14 +32,16 @@ export async function forwardCallSignal(
 
   // A call that began before a suspension can still be ended.
   if (kind !== 'end') {
-    if (!activeUserIds.has(senderId))
+    if (!activeUserIds.has(senderId)) {
       throw new ForbiddenError('account_suspended', 'Sender status is not active');
+    }
     // The sender times out as for an unreachable phone, which does not disclose the suspension.
     if (!activeUserIds.has(counterpartId)) return;
   }
 
   const signal = filterSignal(message.signal);
   if (signal) events.publish(counterpartId, { ...message, signal });
-  if (kind === 'accept' || kind === 'end')
+  if (kind === 'accept' || kind === 'end') {
     events.publish(senderId, { type: 'call.handled', callId: message.callId });
+  }
 }

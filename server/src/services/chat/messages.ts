@@ -44,10 +44,12 @@ export function sendMessage(
   return database.runTransaction(async (transaction) => {
     const { counterpartId } = await getTripContact(context, senderId, tripId, transaction);
     const storedMessage = await database.ChatMessage.findByPk(id, { transaction });
-    if (storedMessage?.senderId === senderId && storedMessage.tripId === tripId)
+    if (storedMessage?.senderId === senderId && storedMessage.tripId === tripId) {
       return serializeMessage(storedMessage, senderId);
-    if (storedMessage)
+    }
+    if (storedMessage) {
       throw new ValidationError('invalid_request', 'id: Used by another message', { field: 'id' });
+    }
 
     const sentCount = await database.ChatMessage.count({
       where: { tripId, senderId },
@@ -66,8 +68,9 @@ export function sendMessage(
     );
     publishChange(context, counterpartId, 'chat', transaction);
     publishChange(context, senderId, 'chat', transaction);
-    if (await database.Report.count({ where: { tripId, status: 'open' }, transaction }))
+    if (await database.Report.count({ where: { tripId, status: 'open' }, transaction })) {
       publishChange(context, ALL_AGENTS, 'support', transaction);
+    }
     return serializeMessage(message, senderId);
   });
 }

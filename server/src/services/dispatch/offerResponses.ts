@@ -57,10 +57,11 @@ export function acceptOffer(context: Context, driverId: string, offerId: string)
       transaction,
     );
     const { lastLocation } = profile;
-    if (lastLocation)
+    if (lastLocation) {
       transaction.afterCommit(() =>
         tasks.start('routeCurrentLeg', () => routeCurrentLeg(context, trip.id, lastLocation)),
       );
+    }
     return trip;
   });
 }

@@ -38,8 +38,9 @@ async function expireOffer(
 ): Promise<void> {
   const offer = await closePendingOffer(context, tripId, 'expired', transaction);
   // An offer that the search deadline cut short does not count against its driver.
-  if (!offer || getSecondsBetween(offer.sentAt, offer.expiresAt) < RULES.offerTimeoutSeconds)
+  if (!offer || getSecondsBetween(offer.sentAt, offer.expiresAt) < RULES.offerTimeoutSeconds) {
     return;
+  }
   const [profile] = await context.database.query<{ missedOfferCount: number }>(
     `UPDATE driver_profiles SET missed_offer_count = missed_offer_count + 1
      WHERE user_id = $driverId RETURNING missed_offer_count AS "missedOfferCount"`,
@@ -54,10 +55,11 @@ async function expireOffer(
 function announceOffer(context: Context, offer: TripOffer, trip: Trip): void {
   const { events, tasks, pushSender } = context;
   events.publish(offer.driverId, { type: 'offer.created', offer: serializeOffer(offer, trip) });
-  if (pushSender)
+  if (pushSender) {
     tasks.start('sendPush', () =>
       pushSender.sendPush(offer.driverId, { type: 'offer', offerId: offer.id }),
     );
+  }
 }
 
 async function offerToNearestDriver(

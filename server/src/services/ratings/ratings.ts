@@ -80,10 +80,12 @@ export function rateTrip(
   return database.runTransaction(async (transaction) => {
     const trip = await getOwnTrip(context, fromUser, tripId, transaction);
     const toUser = fromUser === trip.passengerId ? trip.driverId : trip.passengerId;
-    if (trip.status !== 'completed' || !toUser)
+    if (trip.status !== 'completed' || !toUser) {
       throw new ConflictError('trip_not_completed', `Trip status is ${trip.status}`);
-    if (await database.Rating.findOne({ where: { tripId, fromUser }, transaction }))
+    }
+    if (await database.Rating.findOne({ where: { tripId, fromUser }, transaction })) {
       throw new ConflictError('already_rated', 'The user has already rated this trip');
+    }
     if (!findRatingDeadline(context, trip)) {
       throw new ConflictError(
         'rating_window_closed',

@@ -31,8 +31,9 @@ async function assertReportIsAllowed(
     where: { tripId, reporterId, source, status: 'open' },
     transaction,
   });
-  if (openCount >= MAX_OPEN_REPORT_COUNT)
+  if (openCount >= MAX_OPEN_REPORT_COUNT) {
     throw new ConflictError('too_many_reports', `Open report count on this trip is ${openCount}`);
+  }
 }
 
 function fileReport(context: Context, newReport: NewReport): Promise<OwnReport> {
@@ -47,8 +48,9 @@ function fileReport(context: Context, newReport: NewReport): Promise<OwnReport> 
     const onCallMailDueAt = isSafety && settings.ON_CALL_EMAIL ? clock.now() : null;
     const report = await openReport(context, { ...newReport, onCallMailDueAt }, transaction);
     if (isSafety) await blockPair(context, trip, transaction);
-    if (onCallMailDueAt)
+    if (onCallMailDueAt) {
       transaction.afterCommit(() => tasks.start('sendOnCallMails', () => sendOnCallMails(context)));
+    }
     return serializeOwnReport(report);
   });
 }

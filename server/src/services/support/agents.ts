@@ -18,10 +18,12 @@ export async function createAgent(
     const user =
       (await database.User.findOne({ where: { phone }, lock: ROW_LOCK, transaction })) ??
       (await database.User.create({ phone, createdAt: clock.now() }, { transaction }));
-    if (user.role === 'passenger' || user.role === 'driver')
+    if (user.role === 'passenger' || user.role === 'driver') {
       throw new Error(`phone belongs to an account with role ${user.role}; use another number`);
-    if (user.status === 'suspended')
+    }
+    if (user.status === 'suspended') {
       throw new Error('phone belongs to a suspended account; reinstate it or use another number');
+    }
     return user.update(
       {
         role: 'agent',

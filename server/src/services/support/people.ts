@@ -26,8 +26,9 @@ export async function lockPerson(
 ): Promise<User> {
   const user = await database.User.findByPk(userId, { lock: ROW_LOCK, transaction });
   if (!user) throw new NotFoundError('Person');
-  if (user.status === 'deleted')
+  if (user.status === 'deleted') {
     throw new ConflictError('person_deleted', 'User status is deleted');
+  }
   return user;
 }
 

@@ -81,8 +81,9 @@ export function resolveReport(
   return database.runTransaction(async (transaction) => {
     const report = await database.Report.findByPk(reportId, { lock: ROW_LOCK, transaction });
     if (!report) throw new NotFoundError('Report');
-    if (report.status === 'resolved')
+    if (report.status === 'resolved') {
       throw new ConflictError('report_already_resolved', 'Report status is resolved');
+    }
 
     await report.update(
       { status: 'resolved', resolutionNote: note, resolvedAt: clock.now() },

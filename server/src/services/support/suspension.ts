@@ -32,8 +32,9 @@ async function applySuspension(
   reason: string,
   transaction: Transaction,
 ): Promise<void> {
-  if (user.id === agentId)
+  if (user.id === agentId) {
     throw new ConflictError('self_suspension_not_allowed', "id is the calling agent's own");
+  }
   const status = user.status === 'deleted' ? 'deleted' : 'suspended';
   await user.update({ status, suspensionReason: reason }, { transaction });
   const searchingTrip = await lockSearchingTrip(context, user.id, transaction);
@@ -61,14 +62,16 @@ export function suspendPerson(
   return database.runTransaction(async (transaction) => {
     const user = await database.User.findByPk(userId, { lock: ROW_LOCK, transaction });
     if (!user) throw new NotFoundError('Person');
-    if (user.suspensionReason !== null || user.status === 'suspended')
+    if (user.suspensionReason !== null || user.status === 'suspended') {
       throw new ConflictError('person_already_suspended', 'User is already suspended');
+    }
     const link = await findDeletedPhone(context, userId, transaction);
-    if (user.status === 'deleted' && !link)
+    if (user.status === 'deleted' && !link) {
       throw new ConflictError(
         'person_deleted',
         'User is deleted and the hash of its phone is erased',
       );
+    }
 
     await applySuspension(context, agentId, user, reason, transaction);
     if (!link?.successorId) return;
@@ -77,8 +80,9 @@ export function suspendPerson(
       rejectOnEmpty: true,
       transaction,
     });
-    if (successor.suspensionReason === null)
+    if (successor.suspensionReason === null) {
       await applySuspension(context, agentId, successor, reason, transaction);
+    }
   });
 }
 

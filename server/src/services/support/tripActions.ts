@@ -125,8 +125,9 @@ export function voidTripFare(
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const trip = await getTrip(context, tripId, transaction);
-    if (trip.status !== 'completed')
+    if (trip.status !== 'completed') {
       throw new ConflictError('trip_not_completed', `Trip status is ${trip.status}`);
+    }
     if (!trip.fareVoided) await voidLockedFare(context, agentId, trip, reason, transaction);
   });
 }

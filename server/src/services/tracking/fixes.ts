@@ -17,8 +17,9 @@ export function parseFix(ping: Ping, sentAt: string, now: Date): Fix | null {
     hasZeroCoordinate ||
     ageSeconds < -MAX_FUTURE_SECONDS ||
     ageSeconds > MAX_AGE_SECONDS
-  )
+  ) {
     return null;
+  }
   return {
     location,
     heading: typeof heading === 'number' && heading >= 0 ? Math.round(heading) % 360 : null,

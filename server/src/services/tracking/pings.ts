@@ -16,8 +16,9 @@ import { getTripPingWriter, type TrackedTrip } from './tripPingWriter.js';
 function publishPosition(context: Context, trip: TrackedTrip, { driverId, fix }: DriverMove): void {
   const progress = trip.leg && getLegProgress(trip.leg, fix.location, fix.heading);
   const position = serializePosition(fix, progress);
-  for (const recipient of [trip.passengerId, driverId])
+  for (const recipient of [trip.passengerId, driverId]) {
     context.events.publish(recipient, { type: 'trip.position', tripId: trip.id, position });
+  }
   if (trip.status !== 'arrived') rerouteIfOffRoute(context, trip.id, fix.location, progress);
 }
 

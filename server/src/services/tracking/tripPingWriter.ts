@@ -84,8 +84,9 @@ function classifyPings(
   const newPings: NewPing[] = [];
   const outcomes = pings.map(({ sequence, fix }) => {
     if (!fix) return 'discarded';
-    if (sequence <= trip.lastSequence)
+    if (sequence <= trip.lastSequence) {
       return trip.storedSequences.includes(sequence) ? 'duplicate' : 'out_of_order';
+    }
     if (trip.status === 'completed') return 'discarded';
     trip.lastSequence = sequence;
     trip.storedSequences.push(sequence);

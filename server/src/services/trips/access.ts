@@ -13,8 +13,9 @@ export function isActiveStatus(status: TripStatus): boolean {
 }
 
 export function assertTripIsActive(trip: Trip): void {
-  if (!isActiveStatus(trip.status))
+  if (!isActiveStatus(trip.status)) {
     throw new ConflictError('trip_not_active', `Trip status is ${trip.status}`);
+  }
 }
 
 export function getTripParty(trip: Trip, userId: string): TripParty {

@@ -15,7 +15,8 @@ export async function getTripContact(
   transaction?: Transaction,
 ): Promise<{ trip: Trip; counterpartId: string }> {
   const trip = await getOwnTrip(context, userId, tripId, transaction);
-  if (!trip.driverId || !isActiveStatus(trip.status))
+  if (!trip.driverId || !isActiveStatus(trip.status)) {
     throw new ConflictError('trip_not_active', `Trip status ${trip.status} allows no chat or call`);
+  }
   return { trip, counterpartId: trip.passengerId === userId ? trip.driverId : trip.passengerId };
 }

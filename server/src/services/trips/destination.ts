@@ -29,8 +29,9 @@ function assertDestinationCanChange({ status }: Trip): void {
 }
 
 async function measureDrivenPart(context: Context, trip: Trip): Promise<DrivenPart> {
-  if (!trip.startedAt)
+  if (!trip.startedAt) {
     return { path: [], endLocation: trip.pickup, distanceMeters: 0, durationSeconds: 0 };
+  }
   const now = context.clock.now();
   const endLocation = (await findDriverPosition(context, trip))?.location ?? trip.pickup;
   const { routePolyline, distanceKm } = await calculateCompletion(context, trip, now, endLocation);

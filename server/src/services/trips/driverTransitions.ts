@@ -163,8 +163,9 @@ export async function applyDriverTransition(
     const currentStatus = error instanceof ConflictError ? error.details.currentStatus : null;
     const isCancelled =
       currentStatus === 'cancelled_passenger' || currentStatus === 'cancelled_driver';
-    if (isCancelled && transition.status === 'in_progress')
+    if (isCancelled && transition.status === 'in_progress') {
       await reportStartAfterCancellation(context, driverId, tripId);
+    }
     throw error;
   }
 }

@@ -30,8 +30,9 @@ export async function cancelForPassenger(
 export function cancelTrip(context: Context, passengerId: string, tripId: string): Promise<Trip> {
   return context.database.runTransaction(async (transaction) => {
     const trip = await getOwnTrip(context, passengerId, tripId, transaction);
-    if (trip.status !== 'cancelled_passenger')
+    if (trip.status !== 'cancelled_passenger') {
       await cancelForPassenger(context, trip, 'passenger', transaction);
+    }
     return trip;
   });
 }

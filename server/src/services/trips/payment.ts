@@ -16,8 +16,9 @@ export function recordPayment(
 ): Promise<Trip> {
   return context.database.runTransaction(async (transaction) => {
     const trip = await getOwnTrip(context, driverId, tripId, transaction);
-    if (trip.status !== 'completed')
+    if (trip.status !== 'completed') {
       throw new ConflictError('trip_not_completed', `Trip status is ${trip.status}`);
+    }
     if (trip.paymentStatus !== 'pending') return trip;
 
     const cashCollectedMxn = payment.status === 'collected' ? payment.cashCollectedMxn : null;

@@ -11,8 +11,9 @@ export async function verifyStartPin(
   startPin: string | undefined,
 ): Promise<void> {
   if (trip.startPin === null) return;
-  if (startPin === undefined)
+  if (startPin === undefined) {
     throw new UnprocessableError('start_pin_required', 'startPin is required');
+  }
   // One statement compares and counts, so that concurrent guesses cannot exceed the limit.
   const [attempt] = await database.query<{ attemptCount: number }>(
     `UPDATE trips SET start_pin_attempt_count = start_pin_attempt_count + (start_pin IS DISTINCT FROM $startPin)::int
@@ -20,11 +21,12 @@ export async function verifyStartPin(
      RETURNING start_pin_attempt_count AS "attemptCount"`,
     { tripId: trip.id, startPin },
   );
-  if (!attempt)
+  if (!attempt) {
     throw new UnprocessableError(
       'start_pin_locked',
       `startPinAttemptCount reached ${MAX_ATTEMPT_COUNT}`,
     );
+  }
   if (startPin === trip.startPin) return;
   const remainingAttemptCount = MAX_ATTEMPT_COUNT - attempt.attemptCount;
   throw new UnprocessableError(

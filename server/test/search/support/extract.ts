@@ -20,8 +20,9 @@ export function createExtract() {
   }
 
   function addWay(points, tags = {}) {
-    for (const point of points)
+    for (const point of points) {
       if (!nodeIds.has(`${point}`)) nodeIds.set(`${point}`, addNode(point));
+    }
     const ids = points.map((point) => nodeIds.get(`${point}`));
     return data.ways.push({ id: data.ways.length + 1, nodeIds: ids, tags });
   }
