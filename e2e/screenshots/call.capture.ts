@@ -52,6 +52,9 @@ test('call screens between two phones', async ({ server, openApp }) => {
   await captureCallState(page, 'Llamada terminada', 'ended');
   await pressButton(page, 'Cerrar');
 
+  // A call that follows a minimized one stays minimized.
+  await driverPage.reload();
+  await expect(driverPage.getByRole('button', { name: 'Llamar' })).toBeEnabled();
   await pressButton(page, 'Llamar');
   await pressButton(driverPage, 'Contestar');
   await expect(page.getByRole('dialog').getByRole('timer')).toBeVisible();

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 import tokens from './tokens.json';
 
 export type Colors = typeof tokens.colors.light;
@@ -41,14 +41,15 @@ export const TEXT_STYLES = {
 export const FLOATING_SHADOW = { boxShadow: '0 4px 14px rgba(23, 21, 15, 0.16)' };
 export const SHEET_SHADOW = { boxShadow: '0 -8px 28px rgba(23, 21, 15, 0.14)' };
 
-function subscribeToScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+/** One copy of the system's scheme, so that every component changes with it in the same render. */
+const useSchemeStore = create(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
 
-/** Subscribes once. The preview's `useColorScheme` resubscribes on each render and can miss a change. */
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSchemeStore.setState({ isDark: colorScheme === 'dark' }),
+);
+
 export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribeToScheme, () => Appearance.getColorScheme() === 'dark');
+  return useSchemeStore((state) => state.isDark);
 }
 
 /** For values that cannot take a class name, such as SVG and map colors. */
